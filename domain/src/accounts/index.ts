@@ -1,0 +1,3 @@
+export * from './signIn';
+export * from './support';
+export * from './user';

@@ -1,0 +1,5 @@
+export * from './billChange';
+export * from './cost';
+export * from './ledger';
+export * from './schemas';
+export * from './serviceKind';

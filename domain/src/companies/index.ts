@@ -1,0 +1,3 @@
+export * from './bankDetails';
+export * from './company';
+export * from './team';

@@ -1,0 +1,2 @@
+export * from './apartment';
+export * from './link';

@@ -1,0 +1,3 @@
+export * from './companyPayment';
+export * from './limits';
+export * from './payment';

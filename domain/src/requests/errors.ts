@@ -1,0 +1,4 @@
+export const requestErrorStatuses = {
+  assignee_unavailable: 422,
+  request_changed: 409,
+} as const;

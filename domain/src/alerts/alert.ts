@@ -4,7 +4,7 @@ import type { RequestStatus } from '../requests';
 
 /** A user-facing notification. It carries the values that its text and deep link need. */
 export type Alert =
-  | { kind: 'notice'; noticeId: string; title: string; isOutage: boolean }
+  | { kind: 'notice'; noticeId: string; title: string; schedule: string | null; isOutage: boolean }
   | { kind: 'request'; requestId: string; requestNumber: number; change: RequestStatus | 'comment' }
   | { kind: 'bill'; period: Month; change: 'published' | 'revised' }
   | {

@@ -11,7 +11,7 @@ const en = {
   notice: 'News from your building',
   request: {
     title: 'Request No.',
-    new: 'Returned to the dispatcher',
+    new: 'Waiting for the dispatcher',
     assigned: 'A tradesperson has been assigned',
     in_progress: 'Work has started',
     done: 'The work is done',
@@ -39,7 +39,7 @@ const ru: typeof en = {
   notice: 'Новости дома',
   request: {
     title: 'Заявка №',
-    new: 'Вернулась к диспетчеру',
+    new: 'Ждёт диспетчера',
     assigned: 'Назначен мастер',
     in_progress: 'Мастер приступил к работе',
     done: 'Работа выполнена',
@@ -67,7 +67,10 @@ export function getAlertText(alert: Alert, language: Language): AlertText {
   const texts = { en, ru }[language];
   switch (alert.kind) {
     case 'notice':
-      return { title: alert.isOutage ? texts.outage : texts.notice, body: alert.title };
+      return {
+        title: alert.isOutage ? texts.outage : texts.notice,
+        body: alert.schedule ? `${alert.title}, ${alert.schedule}` : alert.title,
+      };
     case 'request':
       return {
         title: `${texts.request.title} ${alert.requestNumber}`,

@@ -42,3 +42,6 @@ export const phoneNumberSchema = z
 export function isOrderedRange(start?: string | null, end?: string | null): boolean {
   return !start || !end || Date.parse(start) < Date.parse(end);
 }
+
+/** The response header from which the app sets its clock. */
+export const SERVER_TIME_HEADER = 'x-server-time';

@@ -29,9 +29,8 @@ export const apartmentLinkSchema = z
     userName: z.string(),
     userContact: z.string(),
     apartment: apartmentSchema,
+    /** The apartment's approved links; returned only to staff, for pending links. */
+    residentCount: z.int().nullable(),
   })
   .meta({ id: 'ApartmentLink' });
 export type ApartmentLink = z.infer<typeof apartmentLinkSchema>;
-
-export const pendingLinkSchema = z.object({ ...apartmentLinkSchema.shape, residentCount: z.int() });
-export type PendingLink = z.infer<typeof pendingLinkSchema>;

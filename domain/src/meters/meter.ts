@@ -59,11 +59,13 @@ export const meterSchema = meterSummarySchema
   .meta({ id: 'Meter' });
 export type Meter = z.infer<typeof meterSchema>;
 
-export const meterDetailsSchema = z.object({
+const meterDetailsSchema = z.object({
   serial: serialSchema,
   verifiedUntil: isoDateSchema.nullable(),
 });
-export type MeterDetails = z.infer<typeof meterDetailsSchema>;
+
+export const meterUpdateSchema = meterDetailsSchema.extend({ isRetired: z.boolean() });
+export type MeterUpdate = z.infer<typeof meterUpdateSchema>;
 
 export const meterInputSchema = meterDetailsSchema.extend({
   type: z.enum(METER_TYPES),

@@ -50,3 +50,8 @@ export function getReadingWindowState(
   const next = getReadingWindow(schedule, addMonths(month, 1));
   return { today, isOpen: today <= current.endDate, current, next };
 }
+
+/** The month of an undated baseline reading, chosen so that an open window still expects a reading. */
+export function getLastClosedMonth({ isOpen, current }: ReadingWindowState): Month {
+  return isOpen ? addMonths(current.month, -1) : current.month;
+}

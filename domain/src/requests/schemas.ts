@@ -86,7 +86,7 @@ export const serviceRequestSchema = requestContentSchema
     apartment: apartmentSchema,
     createdBy: idSchema.nullable(),
     creatorName: z.string().nullable(),
-    /** Returned to staff and to the assignee while the request is active. */
+    /** Returned only while the request is active. */
     contactPhone: z.string().nullable(),
     photoUrls: z.array(z.string()),
     preferredFrom: timestampSchema.nullable(),

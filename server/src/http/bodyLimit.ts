@@ -1,0 +1,16 @@
+import { ApiError, BYTES_PER_MEGABYTE } from '@podyezd/domain';
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+
+export function createPayloadTooLargeError(maxBytes: number): ApiError {
+  return new ApiError('payload_too_large', { maxMegabytes: maxBytes / BYTES_PER_MEGABYTE });
+}
+
+export function limitBodySize(maxBytes: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw createPayloadTooLargeError(maxBytes);
+    },
+  });
+}

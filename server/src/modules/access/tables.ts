@@ -1,0 +1,9 @@
+import { bigint, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+import { SAFE_INTEGER } from '../../db/columns';
+
+/** The layout that rate-limiter-flexible's PostgreSQL store expects. */
+export const rateLimitCounters = pgTable('rate_limit_counters', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint(SAFE_INTEGER),
+});

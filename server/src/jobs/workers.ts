@@ -1,7 +1,7 @@
-import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { parseCronItems, type Task } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { enqueueJobs, type Job, type WorkerPoolName } from './job';
-import { createWorkerLogger } from './workerLogger';
+import { startSupervisedRunner } from './supervisedRunner';
 
 const WORKER_POOL_SIZES: Record<WorkerPoolName, number> = { urgent: 4, mail: 2, imports: 1 };
 
@@ -21,15 +21,12 @@ function startWorkerPool(
   context: ServerContext,
   jobs: Job[],
   concurrency: number,
-): Promise<Runner> {
+): Promise<() => Promise<void>> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts: 1 } }] : [],
   );
-  return run({
-    pgPool: context.db.$client,
+  return startSupervisedRunner(context, {
     concurrency,
-    noHandleSignals: true,
-    logger: createWorkerLogger(context.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)])),
     parsedCronItems: parseCronItems(cronItems),
   });
@@ -43,7 +40,7 @@ export async function startWorkers(
   for (const job of jobs.filter(({ schedule }) => schedule))
     await enqueueJobs(context.db, job, [{}]);
 
-  const runners = await Promise.all(
+  const stopFunctions = await Promise.all(
     Object.entries(WORKER_POOL_SIZES).map(([name, size]) =>
       startWorkerPool(
         context,
@@ -53,6 +50,6 @@ export async function startWorkers(
     ),
   );
   return async () => {
-    await Promise.allSettled(runners.map((runner) => runner.stop()));
+    await Promise.all(stopFunctions.map((stopRunner) => stopRunner()));
   };
 }

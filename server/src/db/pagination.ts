@@ -33,7 +33,7 @@ interface PageOptions<Row, Item> {
 
 const CURSOR_VALUE_SCHEMAS: Record<string, z.ZodType> = {
   PgUUID: idSchema,
-  PgTimestamp: timestampSchema,
+  PgTimestamp: timestampSchema.transform((text) => new Date(text)),
   PgInteger: z.int32(),
   PgBigInt53: z.int(),
   PgBoolean: z.boolean(),

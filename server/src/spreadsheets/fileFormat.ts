@@ -14,7 +14,9 @@ export async function inspectFile(
   path: string,
 ): Promise<{ format: 'xlsx' | 'text'; byteCount: number }> {
   const { size: byteCount } = await stat(path);
-  const extension = (await fileTypeFromFile(path).catch(() => ({ ext: 'damaged' })))?.ext;
+  const fileType = await fileTypeFromFile(path).catch(() => ({ ext: 'damaged' }));
+  // The UTF-16 byte-order mark is also the MPEG audio frame signature.
+  const extension = fileType?.ext === 'mp1' ? undefined : fileType?.ext;
   if (extension !== undefined && extension !== 'xlsx' && extension !== 'xlsm') {
     throw new FileError(createProblem(0, 'file_not_a_table', { value: extension }));
   }

@@ -29,7 +29,6 @@ export function registerDevRoutes(api: Api, outbox: Outbox, clock: DemoClock): v
     ),
   );
 
-  api.get('/dev/clock', (http) => http.json({ now: clock.now() }));
   api.post('/dev/clock', async (http) => {
     await clock.advanceToDay(clockChangeSchema.parse(await http.req.json()).day);
     return http.json({ now: clock.now() });

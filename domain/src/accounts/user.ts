@@ -44,7 +44,8 @@ export const userSchema = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
-export const personNameSchema = createTextSchema(1, 100);
+export const MAX_NAME_LENGTH = 100;
+export const personNameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
 export const updateProfileSchema = z.object({
   name: personNameSchema.optional(),

@@ -6,7 +6,7 @@ export type Month = string;
 /** A calendar date as `YYYY-MM-DD`, without a time zone. */
 export type IsoDate = string;
 
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 
 function getMonthIndex(month: Month): number {
   return Number(month.slice(0, 4)) * MONTHS_PER_YEAR + Number(month.slice(5, 7)) - 1;

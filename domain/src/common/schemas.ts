@@ -27,7 +27,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine((text) => !/[\0\ud800-\udfff]/u.test(text), 'text_has_invalid_characters');
 }
 
-export const reasonInputSchema = z.object({ reason: createTextSchema(1, 500) });
+export const MAX_REASON_LENGTH = 500;
+export const reasonInputSchema = z.object({ reason: createTextSchema(1, MAX_REASON_LENGTH) });
 export type ReasonInput = z.infer<typeof reasonInputSchema>;
 
 export const personSchema = z.object({ id: idSchema, name: z.string() });

@@ -72,6 +72,7 @@ const chargesPreviewSchema = z.object({
   /** The same accounts' lines and penalties in the preceding month. */
   previousAmount: z.int().nullable(),
   largestServices: z.array(z.object({ service: z.string(), amount: z.int() })),
+  largestAccounts: z.array(z.object({ account: z.string(), lineCount: z.int(), amount: z.int() })),
   expectedMonth: monthSchema.nullable(),
   removedServices: z.array(z.object({ service: z.string(), accountCount: z.int() })),
 });

@@ -120,14 +120,13 @@ export const requestEventSchema = z
   .meta({ id: 'RequestEvent' });
 export type RequestEvent = z.infer<typeof requestEventSchema>;
 
-export const REQUEST_FILTERS = ['all', 'active', 'new', 'assigned', 'done', 'archive'] as const;
+export const REQUEST_FILTERS = ['all', 'active', 'new', 'done', 'archive'] as const;
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
 
 export const REQUEST_FILTER_STATUSES: Record<RequestFilter, readonly RequestStatus[]> = {
   all: REQUEST_STATUSES,
   active: ACTIVE_REQUEST_STATUSES,
   new: ['new'],
-  assigned: ['assigned', 'in_progress'],
   done: ['done'],
   archive: ['closed', 'cancelled'],
 };

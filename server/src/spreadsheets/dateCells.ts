@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@podyezd/domain';
+import { LANGUAGES, MONTHS_PER_YEAR } from '@podyezd/domain';
 import { DateTime } from 'luxon';
 import { CellFault } from './problems';
 
@@ -14,7 +14,6 @@ const NAMED_MONTH_FORMATS = [
   'MMMM d, yyyy',
   'MMM d, yyyy',
 ];
-const MONTHS_PER_YEAR = 12;
 
 function parseDatePart(text: string): DateTime | CellFault | undefined {
   const parts = (YEAR_FIRST_PATTERN.exec(text) ?? DAY_FIRST_PATTERN.exec(text))?.groups;

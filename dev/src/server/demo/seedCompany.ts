@@ -87,15 +87,13 @@ export async function seedCompany(context: StorageContext): Promise<DemoCompany>
     });
     const resident = await addUser(person);
     const age = status === 'approved' ? { days: linkAgeInDays-- } : { hours: 2 };
-    await db
-      .insert(apartmentLinks)
-      .values({
-        userId: resident.id,
-        apartmentId,
-        companyId,
-        status,
-        createdAt: backdateBy(context, age).clock.now(),
-      });
+    await db.insert(apartmentLinks).values({
+      userId: resident.id,
+      apartmentId,
+      companyId,
+      status,
+      createdAt: backdateBy(context, age).clock.now(),
+    });
     return { apartmentId, accountNumber, resident };
   }
 

@@ -68,16 +68,14 @@ export async function createImport(
     getImportSizeLimit(options.fileName),
   );
   await runTransaction(context.db, async (tx) => {
-    await tx
-      .insert(fileImports)
-      .values({
-        ...options,
-        id,
-        companyId: actor.companyId,
-        actorId: actor.id,
-        status: 'checking',
-        createdAt: context.clock.now(),
-      });
+    await tx.insert(fileImports).values({
+      ...options,
+      id,
+      companyId: actor.companyId,
+      actorId: actor.id,
+      status: 'checking',
+      createdAt: context.clock.now(),
+    });
     await enqueueJobs(tx, advanceImportJob, [{ importId: id }]);
   });
   return id;

@@ -1,4 +1,11 @@
-import { addMonths, MAX_LINES_PER_BILL, type ImportProblem, type Month } from '@podyezd/domain';
+import {
+  addMonths,
+  MAX_LINES_PER_BILL,
+  sumAmounts,
+  type ChargesPreview,
+  type ImportProblem,
+  type Month,
+} from '@podyezd/domain';
 import { sql, type SQL } from 'drizzle-orm';
 import { requireRow } from '../../../db/errors';
 import { createProblem } from '../../../spreadsheets/problems';
@@ -12,6 +19,7 @@ import { getImportMonth, listRemovedServices, toBillDrafts } from './billDrafts'
 import type { ChargeRow } from './chargesParser';
 
 const PREVIEW_SERVICE_COUNT = 4;
+const PREVIEW_ACCOUNT_COUNT = 5;
 const MAX_LISTED_REMOVED_SERVICES = 50;
 
 function checkGroup(group: RowGroup<ChargeRow>, lookup: AccountLookup): ImportProblem[] {
@@ -72,6 +80,11 @@ async function reportAbsentAccounts(run: ImportRun): Promise<void> {
     ) as absent order by account_number`);
 }
 
+function getAccountTotal(group: RowGroup<ChargeRow>): ChargesPreview['largestAccounts'][number] {
+  const amount = group.reduce((sum, { data }) => sum + data.line.amount + (data.penalties ?? 0), 0);
+  return { account: group[0].data.account, lineCount: group.length, amount };
+}
+
 function addToTally(tally: Map<string, number>, key: string, amount: number): void {
   tally.set(key, (tally.get(key) ?? 0) + amount);
 }
@@ -87,6 +100,7 @@ export function createChargesReview(run: ImportRun): ImportReview<ChargeRow> {
   const accountCountByRemovedService = new Map<string, number>();
   let previousAmount: number | null = null;
   let newestMonth = '';
+  let largestAccounts: ChargesPreview['largestAccounts'] = [];
 
   return {
     async reviewGroups(groups) {
@@ -105,8 +119,12 @@ export function createChargesReview(run: ImportRun): ImportReview<ChargeRow> {
       totals.accountCount += groups.length;
       totals.existingRecordCount += storedBills.size;
       totals.newRecordCount += apartmentIds.length - storedBills.size;
+      const accountTotals = groups.map(getAccountTotal);
+      totals.amount += sumAmounts(accountTotals);
+      largestAccounts = [...largestAccounts, ...accountTotals]
+        .sort((left, right) => right.amount - left.amount)
+        .slice(0, PREVIEW_ACCOUNT_COUNT);
       for (const { data } of groups.flat()) {
-        totals.amount += data.line.amount + (data.penalties ?? 0);
         addToTally(amountByService, data.line.service, data.line.amount);
       }
       for (const service of listRemovedServices(
@@ -134,7 +152,13 @@ export function createChargesReview(run: ImportRun): ImportReview<ChargeRow> {
       ).map(([service, accountCount]) => ({ service, accountCount }));
       return {
         ...totals,
-        charges: { previousAmount, expectedMonth, largestServices, removedServices },
+        charges: {
+          previousAmount,
+          expectedMonth,
+          largestServices,
+          largestAccounts,
+          removedServices,
+        },
       };
     },
   };

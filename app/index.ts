@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/createApp';
+import { getApiUrl } from '@/shared/platform/apiUrl';
+
+registerRootComponent(createApp({ apiUrl: getApiUrl() }));

@@ -1,0 +1,3 @@
+export function subscribeToBackButton(): undefined {
+  // react-native-web logs an error when BackHandler is used.
+}

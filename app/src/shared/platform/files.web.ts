@@ -1,0 +1,16 @@
+import type { LocalFile } from './files';
+
+export async function toUploadBody({ uri }: LocalFile): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export async function saveFile(
+  name: string,
+  mimeType: string,
+  content: ArrayBuffer,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = name;
+  link.click();
+}

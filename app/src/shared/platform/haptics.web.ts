@@ -1,0 +1,3 @@
+export function playHaptic(): void {
+  // The Vibration API is too coarse for interface feedback.
+}

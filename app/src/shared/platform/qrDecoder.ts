@@ -1,0 +1,3 @@
+export function prepareQrDecoder(): void {
+  // iOS and Android decode QR codes natively.
+}

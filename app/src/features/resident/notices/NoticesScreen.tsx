@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { NoticeRow } from '@/features/notices/NoticeRow';
+import type { StackScreenProps } from '@/navigation/routes';
+import { EmptyState, ListScreen } from '@/shared/components/ui';
+import { useApartmentNotices } from '@/shared/hooks/useNotices';
+import { useCurrentApartment } from '@/shared/hooks/useScope';
+import { useTranslation } from '@/shared/i18n/useTranslation';
+
+export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>): ReactNode {
+  const t = useTranslation();
+  const query = useApartmentNotices(useCurrentApartment().id);
+  return (
+    <ListScreen
+      isGrouped
+      title={t('notices.title')}
+      query={query}
+      emptyState={
+        <EmptyState
+          icon="megaphone"
+          tone="blue"
+          title={t('notices.empty')}
+          message={t('notices.emptyHint')}
+        />
+      }
+      renderItem={(notice) => (
+        <NoticeRow
+          notice={notice}
+          onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
+        />
+      )}
+    />
+  );
+}

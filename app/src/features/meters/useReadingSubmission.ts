@@ -1,4 +1,5 @@
 import { detectSpike, type Meter, type Spike } from '@podyezd/domain';
+import Big from 'big.js';
 import { useReadingWindow } from '@/shared/hooks/useClock';
 import { useEnterStaffReading } from '@/shared/hooks/useMeters';
 import { useOfflineQueue, useQueueItems } from '@/shared/hooks/useOfflineQueue';
@@ -19,7 +20,7 @@ function useSpikeConfirmation(meter: Meter): (spike: Spike) => Promise<boolean> 
     playHaptic('warning');
     const message = t('meters.spikeHint', {
       rate: formatQuantity(monthlyRate, meter.unit),
-      average: formatQuantity(average, meter.unit),
+      average: formatQuantity(new Big(average).prec(3).toFixed(), meter.unit),
     });
     return confirmAction({
       title: t('meters.spike'),

@@ -1,6 +1,6 @@
 import type { Notice, NoticeKind } from '@podyezd/domain';
 import type { ReactNode } from 'react';
-import { ItemRow, Tag, type Appearance } from '@/shared/components/ui';
+import { Caption, Card, ItemRow, Tag, type Appearance } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { capitalizeText } from '@/shared/utils/text';
@@ -43,5 +43,23 @@ export function NoticeRow({
     >
       {isNoticeUnderWay(notice) && <Tag tone="danger" label={t('notices.now')} />}
     </ItemRow>
+  );
+}
+
+export function NoticeCard({
+  notice,
+  ...props
+}: {
+  notice: Notice;
+  isSelected?: boolean;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <Card {...props}>
+      <NoticeRow notice={notice} />
+      <Caption color="textSecondary" numberOfLines={2}>
+        {notice.body.split('\n')[0]}
+      </Caption>
+    </Card>
   );
 }

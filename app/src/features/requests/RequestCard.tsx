@@ -7,7 +7,6 @@ import { Caption, Card, ItemRow, SpacedRow } from '@/shared/components/ui';
 import { useAppMode } from '@/shared/hooks/useScope';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
-import { capitalizeText } from '@/shared/utils/text';
 import { CATEGORY_APPEARANCES, getRequestTitle, RequestStatusTag } from './requestAppearance';
 
 const PROGRESS_STEPS: RequestStatus[] = ['new', 'assigned', 'in_progress', 'done'];
@@ -35,22 +34,11 @@ export function RequestRow({
   );
 }
 
-function useNextStepText({
-  status,
-  assignee,
-  rating,
-  preferredFrom,
-  preferredTo,
-}: ServiceRequest): string {
+function useNextStepText({ status, assignee, rating }: ServiceRequest): string {
   const t = useTranslation();
-  const { formatTimeRange } = useFormatters();
   const mode = useAppMode();
   if (rating) return t('requests.rating', { rating });
-  if (mode === 'staff') return assignee?.name ?? t('requests.unassigned');
-  if (mode === 'tradesperson')
-    return preferredFrom
-      ? capitalizeText(formatTimeRange(preferredFrom, preferredTo))
-      : t('requests.anyTime');
+  if (mode !== 'resident') return assignee?.name ?? t('requests.unassigned');
   return t(`requests.next_${status}`, { name: assignee?.name ?? '' });
 }
 

@@ -6,6 +6,7 @@ import { RequestFilters } from '@/features/requests/RequestFilters';
 import { EmptyState, ListScreen } from '@/shared/components/ui';
 import { useAssignedRequests } from '@/shared/hooks/useRequests';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { JobCard } from './JobCard';
 
 export function JobsScreen(): ReactNode {
   const t = useTranslation();
@@ -31,7 +32,9 @@ export function JobsScreen(): ReactNode {
           message={t('requests.noJobsHint')}
         />
       }
-      renderItem={(request) => <RequestCard request={request} />}
+      renderItem={(request) =>
+        filter === 'active' ? <JobCard request={request} /> : <RequestCard request={request} />
+      }
     />
   );
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Button, Sheet, Text } from '@/shared/components/ui';
 import { FormField } from '@/shared/forms/FormField';
 import { useZodForm } from '@/shared/forms/useZodForm';
+import { useAsyncPress } from '@/shared/hooks/useAsyncPress';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOverlayStore, type DialogOptions } from '@/store/overlayStore';
 
@@ -19,11 +20,19 @@ function DialogForm({
   const form = useZodForm(z.object({ text: createTextSchema(1, input.maxLength) }), {
     text: input.initialText ?? '',
   });
-  const submitText = form.handleSubmit(({ text }) => input.onSubmit(text).then(onDone));
+  const { isBusy, handlePress } = useAsyncPress(
+    form.handleSubmit(({ text }) => input.onSubmit(text).then(onDone)),
+  );
   return (
     <>
-      <FormField control={form.control} name="text" label={input.label} autoFocus />
-      <Button size="large" label={label} onPress={submitText} />
+      <FormField
+        control={form.control}
+        name="text"
+        label={input.label}
+        autoFocus
+        onSubmitEditing={handlePress}
+      />
+      <Button size="large" label={label} isBusy={isBusy} onPress={handlePress} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {
   DECIMAL_SEPARATORS,
+  formatDecimal,
   MONEY_DECIMALS,
   parseDecimal,
   scaleToDecimal,
@@ -31,6 +32,8 @@ export function toInputText(decimal: string, language: Language): string {
   return decimal.replace('.', DECIMAL_SEPARATORS[language]);
 }
 
+/** Groups thousands with spaces in both languages, because a typed comma is a decimal separator. */
 export function toMoneyInputText(kopecks: number, language: Language): string {
-  return toInputText(scaleToDecimal(kopecks, MONEY_DECIMALS), language);
+  const groupedText = formatDecimal(scaleToDecimal(kopecks, MONEY_DECIMALS), 'ru');
+  return groupedText.replace(DECIMAL_SEPARATORS.ru, DECIMAL_SEPARATORS[language]);
 }

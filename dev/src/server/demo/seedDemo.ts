@@ -4,7 +4,7 @@ import { METER_PLANS } from './meterPlans';
 import { seedBills, type HouseholdPlan } from './seedBills';
 import { seedChat } from './seedChat';
 import { seedCompany } from './seedCompany';
-import { seedMeter, seedPendingReplacement } from './seedMeters';
+import { seedMeters } from './seedMeters';
 import { seedNotices } from './seedNotices';
 import { seedRequests } from './seedRequests';
 
@@ -51,14 +51,7 @@ export async function seedDemo(context: StorageContext): Promise<void> {
     },
   ];
 
-  await Promise.all(
-    plans.map(async ({ household, meters }) => {
-      for (const plan of meters) {
-        const meterId = await seedMeter(context, demo, household, plan);
-        if (household === nextDoor) await seedPendingReplacement(context, household, meterId);
-      }
-    }),
-  );
+  await seedMeters(context, demo, plans);
   await seedBills(context, demo, plans);
   await seedRequests(context, demo);
   await seedChat(context, demo);

@@ -1,4 +1,4 @@
-import type { DialChange } from '@podyezd/domain';
+import type { DialChange, Month } from '@podyezd/domain';
 import type { StorageContext } from '@podyezd/server/context';
 import { requireRow } from '@podyezd/server/db/errors';
 import { acceptReading } from '@podyezd/server/modules/meters/reviewReading';
@@ -6,6 +6,7 @@ import { submitReading } from '@podyezd/server/modules/meters/submitReading';
 import { meters } from '@podyezd/server/modules/meters/tables';
 import Big from 'big.js';
 import { getPlannedVolume, HISTORY_LENGTH, type MeterPlan } from './meterPlans';
+import type { HouseholdPlan } from './seedBills';
 import type { DemoCompany, DemoHousehold } from './seedCompany';
 import { backdateBy, backdateTo, getLocalNow, getPastMonth, uploadDemoPhoto } from './seedContext';
 
@@ -18,6 +19,12 @@ const SERIAL_PREFIXES = {
   heat: '90336',
 };
 
+interface PlannedReading {
+  month: Month;
+  value: string;
+  dialChange: DialChange | null;
+}
+
 function buildReplacement(
   context: StorageContext,
   serial: string,
@@ -27,59 +34,46 @@ function buildReplacement(
   return { kind: 'replacement', serial, startValue: '0', oldFinalValue, verifiedUntil };
 }
 
-/** Creates the meter with a baseline and 14 months of readings. Returns its id. */
-export async function seedMeter(
+async function createMeter(
   context: StorageContext,
-  { staff }: DemoCompany,
   household: DemoHousehold,
-  plan: MeterPlan,
+  { type }: MeterPlan,
 ): Promise<string> {
-  const serialSuffix = household.accountNumber.slice(-3);
   const verifiedUntil = getLocalNow(context)
-    .plus(plan.type === 'cold_water' ? { days: 38 } : { years: 3 })
+    .plus(type === 'cold_water' ? { days: 38 } : { years: 3 })
     .toISODate();
-  const meter = requireRow(
-    await context.db
-      .insert(meters)
-      .values({
-        apartmentId: household.apartmentId,
-        type: plan.type,
-        serial: `${SERIAL_PREFIXES[plan.type]}${serialSuffix}`,
-        verifiedUntil,
-      })
-      .returning(),
-  );
+  const serial = `${SERIAL_PREFIXES[type]}${household.accountNumber.slice(-3)}`;
+  const values = { apartmentId: household.apartmentId, type, serial, verifiedUntil };
+  return requireRow(await context.db.insert(meters).values(values).returning()).id;
+}
 
+/** A baseline and 14 months of readings that end at `plan.lastValue`. */
+function planReadings(context: StorageContext, plan: MeterPlan): PlannedReading[] {
   const getVolume = (monthsAgo: number): string =>
     getPlannedVolume(plan, getPastMonth(context, monthsAgo), monthsAgo);
   let value = new Big(plan.lastValue);
   for (let monthsAgo = 1; monthsAgo <= HISTORY_LENGTH + 1; monthsAgo++)
     value = value.minus(getVolume(monthsAgo));
 
+  const readings = [];
   for (let monthsAgo = HISTORY_LENGTH + 1; monthsAgo >= 1; monthsAgo--) {
-    const month = getPastMonth(context, monthsAgo);
     const dialChange =
       monthsAgo === plan.replacedMonthsAgo
-        ? buildReplacement(context, `26117${serialSuffix}`, value.toFixed())
+        ? buildReplacement(context, '26117101', value.toFixed())
         : null;
     value = (dialChange ? new Big(0) : value).plus(getVolume(monthsAgo));
-    if (monthsAgo === plan.missedMonthsAgo) continue;
-
-    const input = { value: value.toFixed(), clientKey: month, dialChange, isSpikeConfirmed: true };
-    const reading = await submitReading(
-      backdateTo(context, month, 20),
-      household.resident,
-      meter.id,
-      input,
-      'resident',
-    );
-    if (dialChange || reading.isSpike) await acceptReading(context.db, staff, reading.id, {});
+    if (monthsAgo !== plan.missedMonthsAgo)
+      readings.push({
+        month: getPastMonth(context, monthsAgo),
+        value: value.toFixed(),
+        dialChange,
+      });
   }
-  return meter.id;
+  return readings;
 }
 
 /** Leaves a replacement in the staff inbox. */
-export async function seedPendingReplacement(
+async function seedPendingReplacement(
   context: StorageContext,
   { resident }: DemoHousehold,
   meterId: string,
@@ -94,4 +88,40 @@ export async function seedPendingReplacement(
     { value: '1.42', clientKey: 'replacement', dialChange, photoUrl },
     'resident',
   );
+}
+
+export async function seedMeters(
+  context: StorageContext,
+  { staff, households }: DemoCompany,
+  plans: HouseholdPlan[],
+): Promise<void> {
+  const readings = [];
+  for (const { household, meters: meterPlans } of plans) {
+    for (const plan of meterPlans) {
+      const meterId = await createMeter(context, household, plan);
+      readings.push(
+        ...planReadings(context, plan).map((reading) => ({ ...reading, household, meterId })),
+      );
+    }
+  }
+
+  // Staff see readings in order of arrival.
+  readings.sort((first, second) => first.month.localeCompare(second.month));
+  for (const { household, meterId, month, ...values } of readings) {
+    const input = { ...values, clientKey: month, isSpikeConfirmed: true };
+    const reading = await submitReading(
+      backdateTo(context, month, 20),
+      household.resident,
+      meterId,
+      input,
+      'resident',
+    );
+    if (reading.dialChange || reading.isSpike)
+      await acceptReading(context.db, staff, reading.id, {});
+  }
+
+  const { meterId } = requireRow(
+    readings.filter(({ household }) => household === households.nextDoor),
+  );
+  await seedPendingReplacement(context, households.nextDoor, meterId);
 }

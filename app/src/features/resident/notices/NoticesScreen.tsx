@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { NoticeRow } from '@/features/notices/NoticeRow';
+import { NoticeCard } from '@/features/notices/NoticeRow';
 import type { StackScreenProps } from '@/navigation/routes';
 import { EmptyState, ListScreen } from '@/shared/components/ui';
 import { useApartmentNotices } from '@/shared/hooks/useNotices';
@@ -11,7 +11,6 @@ export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>): Reac
   const query = useApartmentNotices(useCurrentApartment().id);
   return (
     <ListScreen
-      isGrouped
       title={t('notices.title')}
       query={query}
       emptyState={
@@ -23,7 +22,7 @@ export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>): Reac
         />
       }
       renderItem={(notice) => (
-        <NoticeRow
+        <NoticeCard
           notice={notice}
           onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
         />

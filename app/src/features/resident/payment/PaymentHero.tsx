@@ -64,6 +64,26 @@ function StatusRing({ isPending }: { isPending: boolean }): ReactNode {
   );
 }
 
+const CONFETTI = [
+  { left: -58, top: 6, rotate: '40deg', color: 'white' },
+  { left: -76, top: 44, rotate: '20deg', color: 'chartAmber' },
+  { left: -52, top: 90, rotate: '-15deg', color: 'chartGreen' },
+  { left: 140, top: 14, rotate: '-30deg', color: 'chartCyan' },
+  { left: 168, top: 56, rotate: '55deg', color: 'chartAmber' },
+  { left: 136, top: 96, rotate: '10deg', color: 'white' },
+] as const;
+
+function Confetti(): ReactNode {
+  const palette = usePalette();
+  return CONFETTI.map(({ left, top, rotate, color }) => (
+    <View
+      key={rotate}
+      className="absolute h-2.5 w-[7px] rounded-sm opacity-80"
+      style={{ left, top, backgroundColor: palette[color], transform: [{ rotate }] }}
+    />
+  ));
+}
+
 export function PaymentHero({
   outcome,
   title,
@@ -81,6 +101,7 @@ export function PaymentHero({
         className="mb-3 items-center justify-center"
         style={{ width: RING_SIZE, height: RING_SIZE }}
       >
+        {outcome === 'success' && <Confetti />}
         <StatusRing isPending={outcome === 'pending'} />
         <View className="h-20 w-20 items-center justify-center rounded-full bg-surface">
           <Icon name={icon} size={46} color={color} />

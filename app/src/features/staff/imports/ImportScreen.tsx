@@ -16,6 +16,7 @@ import {
   SpacedRow,
   type ScreenProps,
 } from '@/shared/components/ui';
+import { useLayout } from '@/shared/design/layout';
 import {
   isImportRunning,
   useImport,
@@ -27,6 +28,7 @@ import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { confirmAction } from '@/store/overlayStore';
 import { ImportStatusTag } from './importLabels';
+import { ImportSteps } from './ImportSteps';
 import { ImportSummary } from './ImportSummary';
 import { ProblemsCard } from './ProblemsCard';
 import { UploadButton } from './UploadButton';
@@ -136,7 +138,10 @@ function LoadedImport({
 }: { fileImport: FileImport } & Pick<ScreenProps, 'query'>): ReactNode {
   const t = useTranslation();
   const { formatMonth, formatMoney } = useFormatters();
+  const { isDesktop } = useLayout();
   const { kind, month, status, fileName, preview } = fileImport;
+  // On a phone the summary would push blocking errors off the screen.
+  const areProblemsFirst = !isDesktop && Boolean(preview?.errorCount);
   const hero = (
     <SpacedRow className="px-1">
       <Caption color="onHeader">{status === 'checked' ? t('imports.checkHint') : fileName}</Caption>
@@ -149,6 +154,7 @@ function LoadedImport({
       query={query}
       title={month ? formatMonth(month) : t(`imports.kind_${kind}`)}
       hero={hero}
+      headerRight={isDesktop && <ImportSteps status={status} />}
       footer={
         status === 'checked' &&
         preview && <PublishActions fileImport={fileImport} preview={preview} />
@@ -157,8 +163,9 @@ function LoadedImport({
       <StatusCard fileImport={fileImport} />
       {preview && status !== 'checking' && (
         <>
+          {areProblemsFirst && <ProblemsCard fileImport={fileImport} />}
           {preview.columns.length > 0 && <ImportSummary fileName={fileName} preview={preview} />}
-          <ProblemsCard fileImport={fileImport} />
+          {!areProblemsFirst && <ProblemsCard fileImport={fileImport} />}
           <CardList title={t('imports.largestBills')}>
             {preview.charges?.largestAccounts.map(({ account, lineCount: count, amount }) => (
               <FactRow

@@ -50,7 +50,7 @@ function CountTile({
         {formatDecimal(count)}
       </Text>
       <Text variant="tiny" color={foreground}>
-        {t(labelKey)}
+        {t(labelKey, { count })}
       </Text>
     </View>
   );

@@ -20,7 +20,11 @@ export function LinkRequestCard({ link }: { link: ApartmentLink }): ReactNode {
       />
       <ChoiceRow
         title={t('office.occupantChange')}
-        subtitle={t('office.occupantChangeHint', { residentCount })}
+        subtitle={
+          residentCount
+            ? t('office.occupantChangeHint', { residentCount })
+            : t('office.hideHistoryHint')
+        }
         isChecked={isOccupantChange}
         onChange={setIsOccupantChange}
       />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { NoticeRow } from '@/features/notices/NoticeRow';
+import { NoticeCard } from '@/features/notices/NoticeRow';
 import { NoticeDetail } from '@/features/notices/NoticeScreen';
 import { MasterDetail, useSelection } from '@/features/staff/office/MasterDetail';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button, Card, EmptyState, ListScreen } from '@/shared/components/ui';
+import { Button, EmptyState, ListScreen } from '@/shared/components/ui';
 import { useCompanyNotices } from '@/shared/hooks/useNotices';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 
@@ -35,9 +35,11 @@ export function CompanyNoticesScreen(): ReactNode {
           />
         }
         renderItem={(notice) => (
-          <Card isSelected={notice.id === selectedId} onPress={() => selectItem(notice.id)}>
-            <NoticeRow notice={notice} />
-          </Card>
+          <NoticeCard
+            notice={notice}
+            isSelected={notice.id === selectedId}
+            onPress={() => selectItem(notice.id)}
+          />
         )}
       />
     </MasterDetail>

@@ -12,11 +12,12 @@ export function OfficeScreen(): ReactNode {
   return (
     <Screen title={t('office.title')}>
       <CardList>
-        {sections.map(({ name, params, labelKey, ...appearance }) => (
+        {sections.map(({ name, params, labelKey, hintKey, ...appearance }) => (
           <ItemRow
             key={name}
             appearance={appearance}
             title={t(labelKey)}
+            subtitle={t(hintKey)}
             onPress={() => navigation.dispatch(StackActions.push(name, params))}
           />
         ))}

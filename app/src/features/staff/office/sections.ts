@@ -9,27 +9,60 @@ export interface OfficeSection extends Appearance {
   name: keyof StackParamList;
   params?: object;
   labelKey: MessageKey;
+  hintKey: MessageKey;
 }
 
 const STAFF_SECTIONS: OfficeSection[] = [
-  { name: 'Register', labelKey: 'register.title', icon: 'business-outline', tone: 'green' },
+  {
+    name: 'Register',
+    labelKey: 'register.title',
+    hintKey: 'office.registerHint',
+    icon: 'business-outline',
+    tone: 'green',
+  },
   {
     name: 'Imports',
     params: { kind: 'charges' },
     labelKey: 'imports.kind_charges',
+    hintKey: 'office.chargesHint',
     icon: 'document-text-outline',
     tone: 'amber',
   },
-  { name: 'Payments', labelKey: 'office.payments', icon: 'card-outline', tone: 'violet' },
-  { name: 'Readings', labelKey: 'office.readings', icon: 'speedometer-outline', tone: 'blue' },
-  { name: 'Exports', labelKey: 'office.exports', icon: 'download-outline', tone: 'cyan' },
+  {
+    name: 'Payments',
+    labelKey: 'office.payments',
+    hintKey: 'office.paymentsHint',
+    icon: 'card-outline',
+    tone: 'violet',
+  },
+  {
+    name: 'Readings',
+    labelKey: 'office.readings',
+    hintKey: 'office.readingsHint',
+    icon: 'speedometer-outline',
+    tone: 'blue',
+  },
+  {
+    name: 'Exports',
+    labelKey: 'office.exports',
+    hintKey: 'office.exportsHint',
+    icon: 'download-outline',
+    tone: 'cyan',
+  },
 ];
 
 const ADMIN_SECTIONS: OfficeSection[] = [
-  { name: 'Team', labelKey: 'team.title', icon: 'people-outline', tone: 'rose' },
+  {
+    name: 'Team',
+    labelKey: 'team.title',
+    hintKey: 'office.teamHint',
+    icon: 'people-outline',
+    tone: 'rose',
+  },
   {
     name: 'CompanySettings',
     labelKey: 'office.settings',
+    hintKey: 'office.settingsHint',
     icon: 'settings-outline',
     tone: 'neutral',
   },

@@ -33,7 +33,7 @@ export function CompanyReadingCard({
   onPress?(): void;
 }): ReactNode {
   const t = useTranslation();
-  const { formatAddress, formatQuantity } = useFormatters();
+  const { formatAddress, formatDay, formatQuantity } = useFormatters();
   const { meter, previousValue, photoUrl } = reading;
   return (
     <Card isSelected={isSelected}>
@@ -56,7 +56,9 @@ export function CompanyReadingCard({
         {onPress && photoUrl && <PhotoGallery urls={[photoUrl]} thumbnailClassName="h-11 w-11" />}
       </View>
       <SpacedRow>
-        <Caption>{reading.submitterName}</Caption>
+        <Caption>
+          {[reading.submitterName, formatDay(reading.submittedAt)].filter(Boolean).join(' · ')}
+        </Caption>
         <ReadingStatusTag reading={reading} />
       </SpacedRow>
       {onPress && reading.needsReview && <Button label={t('meters.review')} onPress={onPress} />}

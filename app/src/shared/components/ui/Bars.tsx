@@ -24,6 +24,8 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
   );
 }
 
+const MAX_LEGEND_COLUMNS = 3;
+
 interface SplitBarPart {
   label: string;
   valueText: string;
@@ -46,7 +48,10 @@ export function SplitBar({ parts }: { parts: SplitBarPart[] }): ReactNode {
       </View>
       <SpacedRow>
         {parts.map(({ label, valueText, color }) => (
-          <View key={label} className="max-w-full">
+          <View
+            key={label}
+            className={parts.length > MAX_LEGEND_COLUMNS ? 'w-[47%]' : 'max-w-full'}
+          >
             <View className="flex-row items-center gap-1.5">
               <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[color] }} />
               <Text variant="tiny" color="textSecondary">

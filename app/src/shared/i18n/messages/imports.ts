@@ -41,6 +41,9 @@ export const importMessages = {
   status_expired: ['Устарел', 'Expired'],
   status_failed: ['Сбой', 'Failed'],
   hasErrors: ['Есть ошибки', 'Has errors'],
+  step_file: ['Файл', 'File'],
+  step_check: ['Проверка', 'Check'],
+  step_publish: ['Публикация', 'Publication'],
   checkHint: ['До публикации ничего не изменится', 'Nothing changes until you publish'],
   runningHint: [
     'Страницу можно закрыть: работа продолжится.',
@@ -60,10 +63,22 @@ export const importMessages = {
   ],
   total: ['Итого по прочитанным строкам', 'Total of the rows read'],
   change: ['%{percent}% к прошлому месяцу', '%{percent}% on last month'],
-  accounts: ['лицевых счетов', 'accounts'],
-  validRows: ['строк прочитано', 'rows read'],
-  warnings: ['предупреждений', 'warnings'],
-  errors: ['ошибок', 'errors'],
+  accounts: [
+    { one: 'лицевой счёт', few: 'лицевых счёта', many: 'лицевых счетов' },
+    { one: 'account', other: 'accounts' },
+  ],
+  validRows: [
+    { one: 'строка прочитана', few: 'строки прочитаны', many: 'строк прочитано' },
+    { one: 'row read', other: 'rows read' },
+  ],
+  warnings: [
+    { one: 'предупреждение', few: 'предупреждения', many: 'предупреждений' },
+    { one: 'warning', other: 'warnings' },
+  ],
+  errors: [
+    { one: 'ошибка', few: 'ошибки', many: 'ошибок' },
+    { one: 'error', other: 'errors' },
+  ],
   recordCounts: [
     'Новых записей: %{newCount}, уже известных: %{existingCount}',
     'New records: %{newCount}; already known: %{existingCount}',

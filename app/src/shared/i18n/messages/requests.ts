@@ -81,6 +81,7 @@ export const requestMessages = {
   ],
   reassign: ['Переназначить', 'Reassign'],
   close: ['Закрыть заявку', 'Close request'],
+  callResident: ['Позвонить', 'Call'],
   start: ['Начать работу', 'Start'],
   complete: ['Работа выполнена', 'Done'],
   report: ['Отчёт о работе', 'Work report'],

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@podyezd/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { useSessionStore } from '@/store/sessionStore';
 import { isRefusal } from './requestErrors';
@@ -53,9 +53,17 @@ export function createQueryClient(): QueryClient {
 
 export async function invalidateTopics(
   queryClient: QueryClient,
-  topics: QueryTopic[],
+  topics: QueryTopic[] | 'all',
 ): Promise<void> {
-  await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
+  const predicate = ({ queryKey }: Query): boolean =>
+    topics === 'all' || topics.includes(queryKey[0] as QueryTopic);
+  // Invalidation does not restart a query's first fetch, whose response may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }
 
 export function createCachePersistence(

@@ -50,7 +50,7 @@ export function useLiveUpdates(token: string): void {
 
     return subscribeToServerEvents((event) => {
       if (event.type === 'heartbeat' || event.type === 'error') return;
-      if (event.type === 'ready') return void queryClient.invalidateQueries();
+      if (event.type === 'ready') return void invalidateTopics(queryClient, 'all');
       for (const topic of TOPICS_BY_EVENT[event.type]) staleTopics.add(topic);
       scheduleRefetch();
     });

@@ -1,5 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
@@ -61,6 +62,12 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
+  },
+  {
+    // Tests are not type-checked.
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
   },
   restrictImports(['domain/**'], forbidWorkspaces('app', 'server', 'dev', 'test'), {
     regex: '^node:',

@@ -25,9 +25,13 @@ export function runAdminCommand(args: string[], storage?) {
   return runNode(['--import', 'tsx', 'server/src/admin.ts', ...args], env);
 }
 
-export async function buildServer() {
-  const { code, stderr } = await runNode(['server/build.js']);
-  if (code !== 0) throw new Error(`server/build.js exited with code ${code}: ${stderr}`);
+export async function runBuild(args: string[], env = {}, cwd = ROOT_DIRECTORY) {
+  const { code, stderr } = await runNode(args, env, cwd);
+  if (code !== 0) throw new Error(`${args.join(' ')} exited with code ${code}: ${stderr}`);
+}
+
+export function buildServer() {
+  return runBuild(['server/build.js']);
 }
 
 /** Starts the built production entry point. */

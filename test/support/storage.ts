@@ -26,3 +26,14 @@ export async function createTestStorage(template = 'template0') {
     },
   };
 }
+
+/** Returns every row of the product's tables and its job queue as one string. */
+export async function dumpDatabase(pool) {
+  const tables = await pool.query(`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname in ('public', 'graphile_worker')`);
+  const results = await Promise.all(
+    tables.rows.map(({ name }) => pool.query(`select t::text from ${name} t`)),
+  );
+  return JSON.stringify(results.map(({ rows }) => rows));
+}

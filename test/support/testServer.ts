@@ -7,7 +7,7 @@ import { createAdjustableClock } from '../../dev/src/server/adjustableClock';
 import { createOutbox } from '../../dev/src/server/outbox';
 import { startTestBank, TEST_BANK_KEY } from '../../dev/src/server/testBank/testBank';
 import { waitUntil } from './actions';
-import { createTestStorage } from './storage';
+import { createTestStorage, dumpDatabase } from './storage';
 
 const START_TIME = new Date('2027-01-20T09:00:00Z');
 
@@ -79,14 +79,6 @@ export async function startTestServer() {
       return outbox.messages.filter(({ to }) => to === contact).map(({ text }) => text);
     },
 
-    async dumpDatabase() {
-      const tables = await queryRows(`
-        select format('%I.%I', schemaname, tablename) as name from pg_tables
-        where schemaname in ('public', 'graphile_worker')`);
-      const rows = await Promise.all(
-        tables.map(({ name }) => queryRows(`select t::text from ${name} t`)),
-      );
-      return JSON.stringify(rows);
-    },
+    dumpDatabase: () => dumpDatabase(server.context.db.$client),
   };
 }

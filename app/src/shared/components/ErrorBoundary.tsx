@@ -1,21 +1,24 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { Button, EmptyState, Screen } from '@/shared/components/ui';
+import { View } from 'react-native';
+import { Button, EmptyState, ScreenFrame } from '@/shared/components/ui';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 
 function CrashScreen(): ReactNode {
   const t = useTranslation();
   return (
-    <Screen isRoot>
-      <EmptyState
-        icon="alert-circle"
-        tone="rose"
-        title={t('errors.loadingTitle')}
-        message={t('errors.unexpected')}
-      >
-        <Button label={t('common.retry')} onPress={() => reloadAppAsync()} />
-      </EmptyState>
-    </Screen>
+    <ScreenFrame isRoot>
+      <View className="p-4">
+        <EmptyState
+          icon="alert-circle"
+          tone="rose"
+          title={t('errors.loadingTitle')}
+          message={t('errors.unexpected')}
+        >
+          <Button label={t('common.retry')} onPress={() => reloadAppAsync()} />
+        </EmptyState>
+      </View>
+    </ScreenFrame>
   );
 }
 

@@ -11,6 +11,13 @@ import { paymentSchema } from './payment';
 
 export const MAX_BANK_REFERENCE_LENGTH = 64;
 
+const FORMATTED_INTEGER_PATTERN = /^(\d{1,3}(?:[\s,.]\d{3})+|\d+)(?:[.,]00?)?$/;
+
+/** Undoes a spreadsheet's number format ("410 017,00"), so that a known payment is recognized. */
+export function normalizeBankReference(reference: string): string {
+  return FORMATTED_INTEGER_PATTERN.exec(reference)?.[1]?.replace(/\D/g, '') ?? reference;
+}
+
 export const PAYMENT_PROBLEMS = ['unassigned', 'amount_mismatch', 'unconfirmed'] as const;
 export type PaymentProblem = (typeof PAYMENT_PROBLEMS)[number];
 
@@ -58,7 +65,7 @@ export type PaymentEvent = z.infer<typeof paymentEventSchema>;
 export const bankPaymentInputSchema = z.object({
   apartmentId: idSchema,
   amount: moneySchema.positive('amount_not_positive'),
-  bankReference: createTextSchema(1, MAX_BANK_REFERENCE_LENGTH),
+  bankReference: createTextSchema(1, MAX_BANK_REFERENCE_LENGTH).overwrite(normalizeBankReference),
   paidOn: isoDateSchema,
 });
 export type BankPaymentInput = z.infer<typeof bankPaymentInputSchema>;

@@ -1,4 +1,4 @@
-import { MAX_BANK_REFERENCE_LENGTH, type IsoDate } from '@podyezd/domain';
+import { MAX_BANK_REFERENCE_LENGTH, normalizeBankReference, type IsoDate } from '@podyezd/domain';
 import { parseDateTimeCell } from '../../../spreadsheets/dateCells';
 import { parseMoneyCell } from '../../../spreadsheets/numberCells';
 import { CellFault } from '../../../spreadsheets/problems';
@@ -26,7 +26,7 @@ export function readPaymentRow(row: TableRow, today: IsoDate): PaymentFileRow | 
   row.account = row.readOptional('account', parseStatedAccountCell);
   const amount = row.readRequired('amount', parseMoneyCell);
   const reference = row.readRequired('reference', (text) =>
-    parseIdentifierCell(text, MAX_BANK_REFERENCE_LENGTH),
+    parseIdentifierCell(normalizeBankReference(text), MAX_BANK_REFERENCE_LENGTH),
   );
   const paidAt = row.readRequired('date', parseDateTimeCell);
   if (amount !== null && amount <= 0) row.reportProblem('amount', 'out_of_range');

@@ -87,3 +87,14 @@ test('a payment with an unknown account waits until staff assign it', async () =
   await admin.post(`/company/payments/${payment.id}/assign`, { apartmentId: apartments[0].id });
   expect((await admin.get(`/company/apartments/${apartments[0].id}`)).balance).toBe(-3000);
 });
+
+test.each(['900 000 410 017', '900,000,410,017', '900.000.410.017,00', '900000410017.0'])(
+  'a known reference that a spreadsheet formatted as %s is not credited again',
+  async (reference) => {
+    await importRegister();
+    const content = `date;account;amount;reference\n09.11.2026;0010000101;9155,93;${reference}`;
+    expect(await importFile(admin, content, { kind: 'payments' })).toMatchObject({
+      changedCount: 0,
+    });
+  },
+);

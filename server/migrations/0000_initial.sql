@@ -308,8 +308,8 @@ CREATE TABLE "requests" (
 	"search_vector" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(search_text, ' '))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "requests_number_unique" UNIQUE("number"),
 	CONSTRAINT "requests_client_key" UNIQUE("created_by","client_key"),
+	CONSTRAINT "requests_company_number" UNIQUE("company_id","number"),
 	CONSTRAINT "requests_rating_range" CHECK (rating between 1 and 5)
 );
 --> statement-breakpoint
@@ -405,7 +405,8 @@ CREATE INDEX "buildings_search_vector_index" ON "buildings" USING gin ("search_v
 CREATE INDEX "request_events_request_id_sequence_index" ON "request_events" USING btree ("request_id","sequence");--> statement-breakpoint
 CREATE INDEX "request_events_actor_id_index" ON "request_events" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "requests_apartment_id_number_index" ON "requests" USING btree ("apartment_id","number");--> statement-breakpoint
-CREATE INDEX "requests_company_id_number_index" ON "requests" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "requests_company_active" ON "requests" USING btree ("company_id","number") WHERE status in ('new', 'assigned', 'in_progress');--> statement-breakpoint
+CREATE INDEX "requests_assignee_active" ON "requests" USING btree ("assignee_id","number") WHERE status in ('new', 'assigned', 'in_progress');--> statement-breakpoint
 CREATE INDEX "requests_company_id_status_number_index" ON "requests" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "requests_assignee_id_status_number_index" ON "requests" USING btree ("assignee_id","status","number");--> statement-breakpoint
 CREATE INDEX "requests_done" ON "requests" USING btree ("updated_at") WHERE status = 'done';--> statement-breakpoint

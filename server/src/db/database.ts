@@ -17,12 +17,21 @@ export const CONNECTION_OPTIONS = {
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+// Queries here read a page or a batch through an index. JIT compilation and Memoize nodes have a
+// start-up cost that grows with the table, and the default page cost assumes a spinning disk.
+const PLANNER_SETTINGS = 'set jit = off; set enable_memoize = off; set random_page_cost = 1.1';
+
 export function createDatabase(
   connectionString: string,
   poolSize: number,
   logger: Logger,
 ): PoolDatabase {
-  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, max: poolSize });
+  const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
+    connectionString,
+    max: poolSize,
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
+  });
   const logError = (error: Error): void => logger.warn({ error }, 'Database connection lost');
   // Without these listeners, a lost connection (idle or checked out) terminates the process.
   pool.on('error', logError);

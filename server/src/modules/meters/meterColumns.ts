@@ -8,14 +8,15 @@ import {
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { meters, readings, type MeterRow } from './tables';
 
-// These expressions are correlated with a `meters` row of the enclosing query.
+// These expressions are correlated with a `meters` row of the enclosing query. `offset 0` keeps
+// an `exists` a per-row index lookup; without it PostgreSQL may hash the whole table for one page.
 
 export const meterSummaryColumns = {
   ...getTableColumns(meters),
   isSingleRate: sql<boolean>`(${meters.type} = 'electricity_day' and not exists (
     select from ${meters} as night
     where night.apartment_id = ${meters.apartmentId}
-      and night.type = 'electricity_night' and night.retired_at is null))`,
+      and night.type = 'electricity_night' and night.retired_at is null offset 0))`,
 };
 
 export function toMeterSummary(row: MeterRow & { isSingleRate: boolean }): MeterSummary {
@@ -39,7 +40,8 @@ export const reportedMonths = sql<ReportedMonth[]>`(
 export function matchReportedMeters(month: Month | Placeholder): SQL {
   return sql`exists (
     select from ${readings}
-    where meter_id = ${meters.id} and month >= ${month} and status in ('accepted', 'pending'))`;
+    where meter_id = ${meters.id} and month >= ${month} and status in ('accepted', 'pending')
+    offset 0)`;
 }
 
 /** Counts the active meters that match `meterCondition`, and those of them that reported in `month`. */

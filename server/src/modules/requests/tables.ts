@@ -1,4 +1,5 @@
 import {
+  ACTIVE_REQUEST_STATUSES,
   REQUEST_CATEGORIES,
   REQUEST_EVENT_KINDS,
   REQUEST_STATUSES,
@@ -21,11 +22,13 @@ import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
 import { apartments } from '../register/tables';
 
+const requestIsActive = sql`status in ${ACTIVE_REQUEST_STATUSES}`.inlineParams();
+
 export const requests = pgTable(
   'requests',
   {
     id: uuid().primaryKey().defaultRandom(),
-    number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 1001 }),
+    number: integer().notNull().generatedAlwaysAsIdentity({ startWith: 1001 }),
     /** Incremented by every status change. */
     version: integer().notNull().default(1),
     companyId: uuid()
@@ -55,7 +58,9 @@ export const requests = pgTable(
   (table) => [
     unique('requests_client_key').on(table.createdBy, table.clientKey),
     index().on(table.apartmentId, table.number),
-    index().on(table.companyId, table.number),
+    unique('requests_company_number').on(table.companyId, table.number),
+    index('requests_company_active').on(table.companyId, table.number).where(requestIsActive),
+    index('requests_assignee_active').on(table.assigneeId, table.number).where(requestIsActive),
     index().on(table.companyId, table.status, table.number),
     index().on(table.assigneeId, table.status, table.number),
     index('requests_done')

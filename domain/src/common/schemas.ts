@@ -29,7 +29,6 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 
 export const MAX_REASON_LENGTH = 500;
 export const reasonInputSchema = z.object({ reason: createTextSchema(1, MAX_REASON_LENGTH) });
-export type ReasonInput = z.infer<typeof reasonInputSchema>;
 
 export const personSchema = z.object({ id: idSchema, name: z.string() });
 export type Person = z.infer<typeof personSchema>;

@@ -3,7 +3,6 @@ import { idSchema, timestampSchema } from '../common';
 import { accountNumberSchema, apartmentNumberSchema, apartmentSchema } from './apartment';
 
 export const LINK_STATUSES = ['pending', 'approved', 'rejected', 'revoked'] as const;
-export type LinkStatus = (typeof LINK_STATUSES)[number];
 
 export const linkInputSchema = z.object({
   buildingId: idSchema,

@@ -1,4 +1,10 @@
-import { MAX_AMOUNT, MONEY_DECIMALS, parseDecimal, scaleToInteger } from '@podyezd/domain';
+import {
+  countDecimals,
+  MAX_AMOUNT,
+  MONEY_DECIMALS,
+  parseDecimal,
+  scaleToInteger,
+} from '@podyezd/domain';
 import { CellFault } from './problems';
 
 const PLAIN_NUMBER_PATTERN = /^-?\d+([.,]\d+)?$/;
@@ -42,9 +48,7 @@ export function parseDecimalCell(
   const separator = AMBIGUOUS_NUMBER_PATTERN.exec(bareText)?.[1];
   if (separator && !isDecimalSeparator(separator)) return new CellFault('ambiguous');
 
-  const pointIndex = decimal.indexOf('.');
-  if (pointIndex !== -1 && decimal.length - pointIndex - 1 > maxDecimals)
-    return new CellFault('too_many_decimals');
+  if (countDecimals(decimal) > maxDecimals) return new CellFault('too_many_decimals');
   return Math.abs(Number(decimal)) > MAX_AMOUNT ? new CellFault('out_of_range') : decimal;
 }
 

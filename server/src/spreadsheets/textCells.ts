@@ -3,11 +3,16 @@ import { CellFault } from './problems';
 
 /** Exporters write `="0012"` or `'0012` to make a spreadsheet keep leading zeros. */
 const TEXT_WRAPPER_PATTERN = /^="(.*)"$|^'(\d.*)$/s;
-const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
+/** Soft hyphens, zero-width spaces, direction marks and byte-order marks. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?[EЕ][+-]\d+$|^\d[.,]\d+[EЕ]\d+$/i;
 const EMPTY_MARKS = new Set(['-', '–', '—']);
 
+/** Printable ASCII and Cyrillic that starts with a letter or digit, which nearly every cell is. */
+const PLAIN_CELL_PATTERN = /^[\wА-я][ -~А-я]*$/;
+
 export function cleanCell(cell: string): string {
+  if (PLAIN_CELL_PATTERN.test(cell)) return cell.trimEnd();
   const text = cell
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .trim()

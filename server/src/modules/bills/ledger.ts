@@ -16,6 +16,9 @@ export const apartmentBalance = sql`coalesce(
     select coalesce(sum(amount), 0) from ${payments}
     where ${payments.apartmentId} = ${apartments.id} and ${paymentIsCredited}))`.mapWith(Number);
 
+/** The first period to derive: a month, or each apartment's newest period. */
+export type LedgerStart = Month | 'newest';
+
 type PeriodEntry = LedgerEntry & { id: string };
 
 /** Credits payments that have no period (new, moved, or of a withdrawn bill) to the newest one. */
@@ -38,8 +41,12 @@ async function allocatePayments(tx: Transaction, apartmentIds: string[]): Promis
 async function loadLedgers(
   tx: Transaction,
   apartmentIds: string[],
-  fromMonth: Month,
+  start: LedgerStart,
 ): Promise<{ balance: string; entries: PeriodEntry[] }[]> {
+  const fromMonth =
+    start === 'newest'
+      ? sql`(select max(period) from ${chargePeriods} where apartment_id = ${apartments.id})`
+      : start;
   const { rows } = await tx.execute<{ balance: string; entries: PeriodEntry[] }>(sql`
     select
       coalesce(
@@ -78,16 +85,16 @@ async function storeTotals(
 
 /**
  * Derives carried debt, total, paid and status. Call it in the transaction that changed their
- * inputs, holding `lockLedgers`. `fromMonth` skips earlier periods that are known to be unaffected.
+ * inputs, holding `lockLedgers`. `start` skips earlier periods that are known to be unaffected.
  */
 export async function recalculateLedgers(
   tx: Transaction,
   apartmentIds: string[],
-  fromMonth: Month = FIRST_MONTH,
+  start: LedgerStart = FIRST_MONTH,
 ): Promise<void> {
   if (apartmentIds.length === 0) return;
   await allocatePayments(tx, apartmentIds);
-  const ledgers = await loadLedgers(tx, apartmentIds, fromMonth);
+  const ledgers = await loadLedgers(tx, apartmentIds, start);
   await storeTotals(
     tx,
     ledgers.flatMap(({ balance, entries }) => deriveLedger(Number(balance), entries)),

@@ -22,6 +22,8 @@ interface Publication {
   month: Month;
   importId: string | null;
   now: Date;
+  /** Receives the bills that are about to be revised, and throws to abort the publication. */
+  checkRevisions?(storedBills: Map<string, StoredBill>): void;
 }
 
 export async function loadStoredBills(
@@ -91,6 +93,7 @@ export async function publishBills(
   const apartmentIds = drafts.map((draft) => draft.apartmentId);
   await lockLedgers(tx, apartmentIds);
   const storedBills = await loadStoredBills(tx, apartmentIds, month);
+  publication.checkRevisions?.(storedBills);
 
   const changedBills = drafts.flatMap((draft) => {
     const stored = storedBills.get(draft.apartmentId);

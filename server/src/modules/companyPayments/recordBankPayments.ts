@@ -62,6 +62,7 @@ export async function recordBankPayments(
   await applyPaymentChanges(
     tx,
     inserted.rows.flatMap((row) => row.apartmentId ?? []),
+    'newest',
   );
   return inserted.rows.length;
 }

@@ -23,6 +23,8 @@ const STEP_BY_STATUS: Partial<Record<ImportStatus, ImportStep>> = {
   withdrawing: withdrawCreatedBills,
 };
 
+const PROGRESS_INTERVAL_MS = 500;
+
 const importIsRunning = inArray(fileImports.status, RUNNING_IMPORT_STATUSES);
 
 async function loadImport(db: Database, importId: string): Promise<FileImportRow> {
@@ -42,12 +44,11 @@ async function updateRunningImport(
 
 /** Writes outside the step's transaction, so that progress is visible before it commits. */
 function createProgressReporter(db: Database, importId: string): StepOptions['reportProgress'] {
-  let lastPercent = 0;
+  let lastWriteTime = -Infinity;
   return async (fraction) => {
-    const progressPercent = Math.floor(fraction * 100);
-    if (progressPercent === lastPercent) return;
-    lastPercent = progressPercent;
-    await updateRunningImport(db, importId, { progressPercent });
+    if (performance.now() - lastWriteTime < PROGRESS_INTERVAL_MS) return;
+    lastWriteTime = performance.now();
+    await updateRunningImport(db, importId, { progressPercent: Math.floor(fraction * 100) });
   };
 }
 

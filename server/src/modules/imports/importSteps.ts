@@ -1,7 +1,8 @@
+import { Readable } from 'node:stream';
 import { getLocalDate } from '@podyezd/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { readInBatches } from '../../db/cursor';
-import { parseFile } from '../../spreadsheets/parseFile';
+import { parseFile, type ParsedBatch } from '../../spreadsheets/parseFile';
 import { chargePeriods } from '../bills/tables';
 import { withdrawBills } from '../bills/withdrawBills';
 import type { ImportRun } from './importer';
@@ -33,16 +34,21 @@ export const checkFile: ImportStep = async (run, { filePath, reportProgress }) =
 
   const parser = importer.createParser(getLocalDate(run.now, run.company.timeZone));
   let validRowCount = 0;
-  for await (const batch of parseFile(filePath, encoding, parser)) {
+  // The stream reads ahead, so the next batch is parsed while the database stores this one.
+  const batches: AsyncIterable<ParsedBatch<unknown>> = Readable.from(
+    parseFile(filePath, encoding, parser),
+    { highWaterMark: 1 },
+  );
+  for await (const batch of batches) {
     validRowCount += batch.rows.length;
-    await stageRows(tx, id, batch.rows, importer.getGroupKey);
+    await stageRows(tx, id, batch.rows, importer);
     await storeProblems(tx, id, batch.problems);
     await reportProgress(batch.progress * PARSING_SHARE);
   }
 
   const review = importer.createReview(run);
   let reviewedRowCount = 0;
-  for await (const groups of readStagedGroups(tx, id)) {
+  for await (const groups of readStagedGroups(tx, id, importer)) {
     await storeProblems(tx, id, await review.reviewGroups(groups));
     reviewedRowCount += groups.flat().length;
     await reportProgress(PARSING_SHARE + ((1 - PARSING_SHARE) * reviewedRowCount) / validRowCount);
@@ -71,7 +77,7 @@ export const publishFile: ImportStep = async (run, { reportProgress }) => {
   } = run;
   let changedCount = 0;
   let publishedRowCount = 0;
-  for await (const groups of readStagedGroups(tx, id)) {
+  for await (const groups of readStagedGroups(tx, id, IMPORTERS[kind])) {
     changedCount += await IMPORTERS[kind].publishGroups(run, groups);
     publishedRowCount += groups.flat().length;
     await reportProgress(publishedRowCount / (preview?.validRowCount ?? publishedRowCount));

@@ -21,12 +21,20 @@ export interface ImportReview<Data> {
   getTotals(): Promise<ImportTotals>;
 }
 
+/** Converts a row to and from the JSON value that is staged. */
+export interface RowCodec<Data, Encoded = unknown> {
+  encodeRow(data: Data): Encoded;
+  decodeRow(encoded: Encoded): Data;
+}
+
 /** What is specific to one kind of file. Reading, staging, progress and reports are shared. */
 export interface Importer<Data> {
   /** The header and an example row. */
   template: Record<Language, string[][]>;
   createParser(today: IsoDate): RowParser<Data>;
   getGroupKey(data: Data): string;
+  /** A compact staged form, for kinds of file that reach a million rows. */
+  codec?: RowCodec<Data>;
   createReview(run: ImportRun): ImportReview<Data>;
   /** Returns the number of records created or changed. */
   publishGroups(run: ImportRun, groups: RowGroup<Data>[]): Promise<number>;

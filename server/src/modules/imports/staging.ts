@@ -7,7 +7,7 @@ import { bindColumn } from '../../db/columns';
 import { readInBatches } from '../../db/cursor';
 import type { Database, Transaction } from '../../db/database';
 import type { NumberedRow } from '../../spreadsheets/parseFile';
-import type { RowGroup } from './importer';
+import type { Importer, RowGroup } from './importer';
 import { importProblems, stagedRows } from './tables';
 
 const GROUPS_PER_BATCH = 250;
@@ -21,7 +21,7 @@ export async function stageRows<Data>(
   tx: Transaction,
   importId: string,
   rows: NumberedRow<Data>[],
-  getGroupKey: (data: Data) => string,
+  { getGroupKey, codec }: Importer<Data>,
 ): Promise<void> {
   const groups = new Map<string, RowGroup<Data>>();
   for (const row of rows) {
@@ -32,7 +32,9 @@ export async function stageRows<Data>(
   }
 
   const lines = [...groups].map(([key, group]) => {
-    const rowsJson = JSON.stringify(group).slice(1, -1);
+    const rowsJson = JSON.stringify(
+      group.map(({ row, data }) => [row, codec?.encodeRow(data) ?? data]),
+    ).slice(1, -1);
     return `${importId}\t${escapeCopyText(key)}\t${group[0].row}\t${escapeCopyText(rowsJson)}\n`;
   });
   const copyStream = tx.$client.query(
@@ -44,12 +46,18 @@ export async function stageRows<Data>(
 export async function* readStagedGroups<Data>(
   tx: Transaction,
   importId: string,
+  { codec }: Importer<Data>,
 ): AsyncGenerator<RowGroup<Data>[]> {
   const query = sql`
     select string_agg(rows_json, ',' order by first_row) as "rowsJson"
     from ${stagedRows} where import_id = ${importId} group by group_key collate "C"`;
   for await (const batch of readInBatches<{ rowsJson: string }>(tx, query, GROUPS_PER_BATCH)) {
-    yield batch.map(({ rowsJson }) => JSON.parse(`[${rowsJson}]`));
+    yield batch.map(({ rowsJson }) =>
+      JSON.parse(`[${rowsJson}]`).map(([row, staged]: [number, unknown]) => ({
+        row,
+        data: codec?.decodeRow(staged) ?? staged,
+      })),
+    );
   }
 }
 

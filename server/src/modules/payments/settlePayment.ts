@@ -2,12 +2,16 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import type { Channel } from '../../realtime/channels';
 import { publishEvent } from '../../realtime/publish';
-import { recalculateLedgers } from '../bills/ledger';
+import { recalculateLedgers, type LedgerStart } from '../bills/ledger';
 import { paymentIsOpen, payments, type PaymentRow } from './tables';
 
 /** Call after payments were credited, moved or voided, holding the apartments' ledger locks. */
-export async function applyPaymentChanges(tx: Transaction, apartmentIds: string[]): Promise<void> {
-  await recalculateLedgers(tx, apartmentIds);
+export async function applyPaymentChanges(
+  tx: Transaction,
+  apartmentIds: string[],
+  start?: LedgerStart,
+): Promise<void> {
+  await recalculateLedgers(tx, apartmentIds, start);
   await publishEvent(
     tx,
     apartmentIds.map((id): Channel => `apartment:${id}`),
@@ -27,5 +31,5 @@ export async function settlePayment(
     .set({ ...result, status: 'succeeded', periodId: null, sheetToken: null })
     .where(and(eq(payments.id, paymentId), paymentIsOpen))
     .returning();
-  if (settled?.apartmentId) await applyPaymentChanges(tx, [settled.apartmentId]);
+  if (settled?.apartmentId) await applyPaymentChanges(tx, [settled.apartmentId], 'newest');
 }

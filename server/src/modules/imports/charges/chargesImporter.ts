@@ -1,9 +1,28 @@
-import { loadStoredBills, publishBills } from '../../bills/publishBills';
+import { publishBills } from '../../bills/publishBills';
 import { findApartmentIds } from '../accountLookup';
-import { StalePreviewError, type Importer } from '../importer';
+import { StalePreviewError, type Importer, type RowCodec } from '../importer';
 import { getImportMonth, listRemovedServices, toBillDrafts } from './billDrafts';
 import { createChargesParser, type ChargeRow } from './chargesParser';
 import { createChargesReview } from './chargesReview';
+
+type EncodedChargeRow = [
+  account: string,
+  penalties: number | null,
+  service: string,
+  tariff: number | null,
+  volume: string | null,
+  unit: string | null,
+  amount: number,
+];
+
+const codec: RowCodec<ChargeRow, EncodedChargeRow> = {
+  encodeRow({ account, penalties, line: { service, tariff, volume, unit, amount } }) {
+    return [account, penalties, service, tariff, volume, unit, amount];
+  },
+  decodeRow([account, penalties, service, tariff, volume, unit, amount]) {
+    return { account, penalties, line: { service, tariff, volume, unit, amount } };
+  },
+};
 
 export const chargesImporter: Importer<ChargeRow> = {
   template: {
@@ -18,6 +37,7 @@ export const chargesImporter: Importer<ChargeRow> = {
   },
   createParser: createChargesParser,
   getGroupKey: (data) => data.account,
+  codec,
   createReview: createChargesReview,
 
   async publishGroups(run, groups) {
@@ -29,10 +49,15 @@ export const chargesImporter: Importer<ChargeRow> = {
     );
     const drafts = toBillDrafts(groups, apartmentIds);
     if (drafts.length < groups.length) throw new StalePreviewError();
-    if (!fileImport.confirmations.includes('removed_services')) {
-      const storedBills = await loadStoredBills(tx, [...apartmentIds.values()], month);
-      if (listRemovedServices(drafts, storedBills).length > 0) throw new StalePreviewError();
-    }
-    return publishBills(tx, drafts, { month, importId: fileImport.id, now });
+    return publishBills(tx, drafts, {
+      month,
+      importId: fileImport.id,
+      now,
+      checkRevisions(storedBills) {
+        const isRemovalConfirmed = fileImport.confirmations.includes('removed_services');
+        if (!isRemovalConfirmed && listRemovedServices(drafts, storedBills).length > 0)
+          throw new StalePreviewError();
+      },
+    });
   },
 };

@@ -155,11 +155,12 @@ export function waitForImport(staff, { id }, timeoutMs?: number) {
 }
 
 /** Uploads a file and returns the checked import with its problems. */
-export async function checkFile(staff, content: string | Buffer, options) {
+export async function checkFile(staff, content: string | Buffer, options, timeoutMs?: number) {
   const query = new URLSearchParams({ fileName: 'file.csv', ...options });
   const fileImport = await waitForImport(
     staff,
     await staff.post(`/company/imports?${query}`, Buffer.from(content)),
+    timeoutMs,
   );
   return {
     ...fileImport,
@@ -168,10 +169,10 @@ export async function checkFile(staff, content: string | Buffer, options) {
 }
 
 /** Checks and publishes a file, giving every confirmation that it requires. */
-export async function importFile(staff, content: string | Buffer, options) {
-  const checked = await checkFile(staff, content, options);
+export async function importFile(staff, content: string | Buffer, options, timeoutMs?: number) {
+  const checked = await checkFile(staff, content, options, timeoutMs);
   await staff.post(`/company/imports/${checked.id}/publish`, {
     confirmations: checked.preview.requiredConfirmations,
   });
-  return { ...checked, ...(await waitForImport(staff, checked)) };
+  return { ...checked, ...(await waitForImport(staff, checked, timeoutMs)) };
 }

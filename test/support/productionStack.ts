@@ -6,9 +6,9 @@ import { startServerProcess } from './serverProcess';
 import { startSmtpServer } from './smtpServer';
 import { createTestStorage } from './storage';
 
-/** An empty database, an SMTP server and the test bank, for production server processes to use. */
-export async function createProductionStack() {
-  const storage = await createTestStorage();
+/** A database, an SMTP server and the test bank, for production server processes to use. */
+export async function createProductionStack(template?: string) {
+  const storage = await createTestStorage(template);
   const smtp = await startSmtpServer();
   const bank = await startTestBank(systemClock);
   const driverUrl = new URL(storage.databaseUrl);

@@ -10,9 +10,11 @@ export async function startSmtpServer(port = 0) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 10,
-    async onData(stream, _session, callback) {
-      messages.unshift(await simpleParser(stream));
-      callback();
+    onData(stream, _session, callback) {
+      simpleParser(stream, (error, message) => {
+        if (!error) messages.unshift(message);
+        callback(error);
+      });
     },
   });
   smtp.on('error', () => undefined);

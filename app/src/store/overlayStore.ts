@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface DialogAction<Value> {
+interface DialogAction<Value> {
   label: string;
   value: Value;
   variant?: 'primary' | 'secondary' | 'danger';

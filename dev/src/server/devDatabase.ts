@@ -12,7 +12,7 @@ export function getDevDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -23,13 +23,13 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Connects to the `postgres` database of the same cluster. */
-export async function withMaintenanceClient(
+export async function withMaintenanceClient<Result>(
   databaseUrl: string,
-  work: (client: pg.Client) => Promise<unknown>,
-): Promise<void> {
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = await connectClient(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
-    await work(client);
+    return await work(client);
   } catch (error) {
     if (getErrorCode(error) !== INSUFFICIENT_PRIVILEGE) throw error;
     throw new StartupError(

@@ -1,6 +1,6 @@
 import type { Notice, NoticeKind } from '@podyezd/domain';
 import type { ReactNode } from 'react';
-import { Caption, Card, ItemRow, Tag, type Appearance } from '@/shared/components/ui';
+import { Caption, Card, EmptyState, ItemRow, Tag, type Appearance } from '@/shared/components/ui';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { capitalizeText } from '@/shared/utils/text';
@@ -61,5 +61,17 @@ export function NoticeCard({
         {notice.body.split('\n')[0]}
       </Caption>
     </Card>
+  );
+}
+
+export function NoNoticesState(): ReactNode {
+  const t = useTranslation();
+  return (
+    <EmptyState
+      icon="megaphone"
+      tone="blue"
+      title={t('notices.empty')}
+      message={t('notices.emptyHint')}
+    />
   );
 }

@@ -32,5 +32,4 @@ export const SHADOWS = {
 
 export const DURATIONS_MS = { digit: 150, fade: 200, tab: 250, chart: 400, ring: 600 };
 
-export const MIN_TARGET_SIZE = 44;
 export const DESKTOP_MIN_WIDTH = 1024;

@@ -17,7 +17,7 @@ export const TEST_BANK_KEY = 'test-bank-key';
 /** The test bank refuses to pay any payee that has this BIC. */
 export const UNSUPPORTED_BIC = '040912741';
 
-export const NO_FAULTS = {
+const NO_FAULTS = {
   /** API calls fail before they take effect. */
   isDown: false,
   /** API calls take effect, but their responses are replaced by an error. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { NoticeCard } from '@/features/notices/NoticeRow';
+import { NoNoticesState, NoticeCard } from '@/features/notices/NoticeRow';
 import type { StackScreenProps } from '@/navigation/routes';
-import { EmptyState, ListScreen } from '@/shared/components/ui';
+import { ListScreen } from '@/shared/components/ui';
 import { useApartmentNotices } from '@/shared/hooks/useNotices';
 import { useCurrentApartment } from '@/shared/hooks/useScope';
 import { useTranslation } from '@/shared/i18n/useTranslation';
@@ -13,14 +13,7 @@ export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>): Reac
     <ListScreen
       title={t('notices.title')}
       query={query}
-      emptyState={
-        <EmptyState
-          icon="megaphone"
-          tone="blue"
-          title={t('notices.empty')}
-          message={t('notices.emptyHint')}
-        />
-      }
+      emptyState={<NoNoticesState />}
       renderItem={(notice) => (
         <NoticeCard
           notice={notice}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { NoticeCard } from '@/features/notices/NoticeRow';
+import { NoNoticesState, NoticeCard } from '@/features/notices/NoticeRow';
 import { NoticeDetail } from '@/features/notices/NoticeScreen';
 import { MasterDetail, useSelection } from '@/features/staff/office/MasterDetail';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button, EmptyState, ListScreen } from '@/shared/components/ui';
+import { Button, ListScreen } from '@/shared/components/ui';
 import { useCompanyNotices } from '@/shared/hooks/useNotices';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 
@@ -26,14 +26,7 @@ export function CompanyNoticesScreen(): ReactNode {
             onPress={() => navigation.navigate('NoticeEditor')}
           />
         }
-        emptyState={
-          <EmptyState
-            icon="megaphone"
-            tone="blue"
-            title={t('notices.empty')}
-            message={t('notices.emptyHint')}
-          />
-        }
+        emptyState={<NoNoticesState />}
         renderItem={(notice) => (
           <NoticeCard
             notice={notice}

@@ -18,7 +18,7 @@ const VARIANT_CLASSES = {
   chart: 'text-chart font-normal',
   chartStrong: 'text-chart font-bold',
 };
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 /** Display sizes are already large; at 200% a single word would no longer fit on a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

@@ -48,7 +48,6 @@ const FEBRUARY_CHARGES = [
 const BANK_PAYMENTS = ['date,account,amount,reference', `${TODAY.toISODate()},0002,1000.00,B-1`];
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async server({}, use) {
     const stack = await createProductionStack();
     const options = [

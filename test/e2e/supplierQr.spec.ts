@@ -12,7 +12,6 @@ import { chooseFiles, enterCard } from './support/steps';
 const renderQrCode = (content) => QRCode.toBuffer(content, { width: 720, margin: 8 });
 
 const cameraTest = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async cameraPage({}, use, testInfo) {
     const videoPath = testInfo.outputPath('qr.mjpeg');
     await mkdir(dirname(videoPath), { recursive: true });

@@ -1,7 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { WEB_APP_DIRECTORY } from '@podyezd/server/paths';
 import getPort from 'get-port';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
@@ -30,8 +32,10 @@ export async function runBuild(args: string[], env = {}, cwd = ROOT_DIRECTORY) {
   if (code !== 0) throw new Error(`${args.join(' ')} exited with code ${code}: ${stderr}`);
 }
 
-export function buildServer() {
-  return runBuild(['server/build.js']);
+export async function buildServer() {
+  // The server logs a warning at each start while the web app's directory is missing.
+  await mkdir(WEB_APP_DIRECTORY, { recursive: true });
+  await runBuild(['server/build.js']);
 }
 
 /** Starts the built production entry point. */

@@ -14,7 +14,6 @@ interface Fixtures {
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async demo({}, use) {
     const demo = await startDemoServer();
     await use(demo);

@@ -8,6 +8,8 @@ module.exports = {
     // ThemeScope sets these variables from the active palette.
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles for the web give this colour to placeholders.
+      gray: { 400: 'var(--textMuted)' },
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
     fontFamily: {

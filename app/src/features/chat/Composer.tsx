@@ -61,7 +61,7 @@ export function Composer({
           placeholderTextColor={palette.textMuted}
           value={text}
           onChangeText={(value) => setChatDraft(apartmentId, value)}
-          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-outline bg-surface px-4 py-2.5 font-normal text-input text-textPrimary web:placeholder:text-textMuted web:[field-sizing:content]"
+          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-outline bg-surface px-4 py-2.5 font-normal text-input text-textPrimary web:[field-sizing:content]"
         />
         <IconButton
           icon="arrow-up"

@@ -66,7 +66,7 @@ export function TextField({
           textAlignVertical={props.multiline ? 'top' : 'center'}
           {...props}
           className={clsx(
-            'min-w-0 flex-1 px-3.5 py-3 font-normal text-input text-textPrimary web:placeholder:text-textMuted web:outline-none',
+            'min-w-0 flex-1 px-3.5 py-3 font-normal text-input text-textPrimary web:outline-none',
             props.multiline && 'min-h-24 web:[field-sizing:content]',
           )}
           onFocus={() => setIsFocused(true)}

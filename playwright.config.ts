@@ -3,7 +3,7 @@ import { findChromiumPath } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: `${import.meta.dirname}/test/e2e/support/globalSetup.ts`,
+  globalSetup: ['./test/e2e/support/setUpDemo.ts', './test/e2e/support/setUpProduction.ts'],
   outputDir: `${import.meta.dirname}/test-results`,
   fullyParallel: true,
   // Each worker's server opens up to 30 connections; PostgreSQL allows 100 by default.

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { defineTourTests } from '../tours';
-import { expect } from './support/fixtures';
+import { expect } from '../e2e/support/fixtures';
 
 const MIN_TARGET_SIZE = 44;
 

@@ -1,4 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
-export default defineConfig(baseConfig, { testDir: '.' });
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  globalSetup: '../e2e/support/setUpDemo.ts',
+});

@@ -8,6 +8,7 @@ const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 export const DEMO_WEB_DIRECTORY = join(ROOT_DIRECTORY, 'dev/dist');
 export const NATIVE_BUNDLE_DIRECTORY = join(ROOT_DIRECTORY, 'app/.expo/native-bundles');
 
+/** Exports share nativewind's generated files, so they must not run concurrently. */
 function exportApp(workspace: 'app' | 'dev', args: string[]) {
   return runBuild([EXPO_CLI, 'export', ...args], EXPO_ENV, join(ROOT_DIRECTORY, workspace));
 }

@@ -7,10 +7,13 @@ export function createPayloadTooLargeError(maxBytes: number): ApiError {
 }
 
 export function limitBodySize(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const enforceLimit = bodyLimit({
     maxSize: maxBytes,
     onError: () => {
       throw createPayloadTooLargeError(maxBytes);
     },
   });
+  // `bodyLimit` always builds a web stream for the body, which a declared length makes unnecessary.
+  return (http, next) =>
+    Number(http.req.header('content-length')) <= maxBytes ? next() : enforceLimit(http, next);
 }

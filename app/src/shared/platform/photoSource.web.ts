@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ImageURISource } from 'react-native';
+import type { ImageSourcePropType } from 'react-native';
 import { downloadFile } from '@/shared/api/httpClient';
 
 /** An image element cannot send the bearer header, so the bytes are fetched first. */
-export function usePhotoSource(photoUrl: string): ImageURISource | undefined {
+export function usePhotoSource(photoUrl: string): ImageSourcePropType | undefined {
   return useQuery({
     queryKey: ['photos', photoUrl],
     queryFn: async () => ({

@@ -33,3 +33,12 @@ test('other messages from the bank’s page leave the sheet open', async () => {
 
   expect(screen.getByLabelText('Card payment')).toBeOnTheScreen();
 });
+
+test('a sheet that failed to load opens again on retry', async () => {
+  const { payment, webView } = await openCardSheet();
+  fireEvent(webView, 'error');
+
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(screen.getByLabelText('Card payment').props.source).toEqual({ uri: payment.sheetUrl });
+});

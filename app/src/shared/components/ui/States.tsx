@@ -81,6 +81,21 @@ export function NotFoundState(): ReactNode {
   return <EmptyState icon="search" tone="neutral" title={t('errors.not_found')} />;
 }
 
+export function ErrorState({
+  message,
+  onRetry,
+}: {
+  message: string;
+  onRetry(): unknown;
+}): ReactNode {
+  const t = useTranslation();
+  return (
+    <EmptyState icon="alert-circle" tone="rose" title={t('errors.loadingTitle')} message={message}>
+      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
   refetch(): Promise<unknown>;
 };
@@ -104,21 +119,7 @@ export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): Rea
     );
   if (!query.error) return <Skeleton />;
   if (hasErrorCode(query.error, 'not_found')) return <NotFoundState />;
-  return (
-    <EmptyState
-      icon="alert-circle"
-      tone="rose"
-      title={t('errors.loadingTitle')}
-      message={getErrorMessage(t, query.error)}
-    >
-      <Button
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={query.refetch}
-      />
-    </EmptyState>
-  );
+  return <ErrorState message={getErrorMessage(t, query.error)} onRetry={query.refetch} />;
 }
 
 export function QueryContent<Data>({

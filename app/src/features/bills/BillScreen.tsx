@@ -58,7 +58,7 @@ function BillDetail({
   const hero = (
     <SpacedRow className="px-1">
       <Money amount={bill.total} color="onHeader" />
-      <View className="items-end gap-1">
+      <View className="items-center gap-1">
         <BillStatusTag status={bill.status} />
         <Text variant="tinyStrong" color="onHeader">
           {t('bills.dueBy', { date: formatDate(bill.dueDate) })}

@@ -20,13 +20,14 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DialInput } from './DialInput';
 import { ReadingEntry } from './ReadingEntry';
 import { ReadingLayout } from './ReadingLayout';
+import { useWindowLabel } from './useWindowLabel';
 import { VerificationCallout } from './VerificationCallout';
 
 function ClosedWindow({ meter }: { meter: Meter }): ReactNode {
   const t = useTranslation();
-  const { formatDate, formatMonthName } = useFormatters();
+  const { formatMonthName } = useFormatters();
   const { today, next } = useReadingWindow();
-  const dates = { start: formatDate(next.startDate), end: formatDate(next.endDate) };
+  const windowLabel = useWindowLabel(next);
   return (
     <ReadingLayout
       meter={meter}
@@ -46,7 +47,7 @@ function ClosedWindow({ meter }: { meter: Meter }): ReactNode {
       <Card>
         <ItemRow
           appearance={{ icon: 'calendar', tone: 'green' }}
-          title={t('meters.windowDates', dates)}
+          title={windowLabel}
           subtitle={t('meters.opensIn', { count: countDaysBetween(today, next.startDate) })}
         />
         <Calendar month={next.month} range={next} />

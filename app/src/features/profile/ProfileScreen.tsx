@@ -48,7 +48,7 @@ function IdentityCard(): ReactNode {
   return (
     <CardList isRaised>
       <ItemRow
-        leading={<Avatar name={user.name} size={56} />}
+        leading={<Avatar name={user.name} size={44} />}
         title={user.name}
         subtitle={user.authId}
       >

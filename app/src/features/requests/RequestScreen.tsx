@@ -61,7 +61,8 @@ function DescriptionCard({ request }: { request: ServiceRequest }): ReactNode {
         <Button
           variant="secondary"
           icon="call"
-          label={t('common.call', { phone: contactPhone })}
+          label={contactPhone}
+          accessibilityLabel={t('common.call', { phone: contactPhone })}
           onPress={() => callPhone(contactPhone)}
         />
       )}

@@ -24,3 +24,11 @@ const LARGE_FONT_SCALE = 1.3;
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
+
+const MIN_REGULAR_WIDTH = 360;
+
+/** On a small phone or with large text, decorative pictures give their space to the text. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

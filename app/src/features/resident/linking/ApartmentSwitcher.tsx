@@ -28,9 +28,9 @@ export function ApartmentSwitcher({ hasAddress }: { hasAddress?: boolean }): Rea
   return (
     <>
       <HeaderPill
-        label={
-          hasAddress ? formatAddress(current) : t('common.apartment', { number: current.number })
-        }
+        aria-label={hasAddress ? formatAddress(current) : undefined}
+        prefix={hasAddress ? `${current.addressText},\u00a0` : undefined}
+        label={t('common.apartment', { number: current.number })}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />

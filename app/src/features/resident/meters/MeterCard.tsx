@@ -1,4 +1,5 @@
 import { getReportStatus, type Meter } from '@podyezd/domain';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SERVICE_APPEARANCES } from '@/features/bills/serviceAppearance';
@@ -8,6 +9,7 @@ import { VerificationCallout } from '@/features/meters/VerificationCallout';
 import { useAppNavigation } from '@/navigation/routes';
 import { QueueItemCallout } from '@/shared/components/QueueItemCallout';
 import { Button, Callout, Card, IconTile, Tag, Text, Touchable } from '@/shared/components/ui';
+import { useHasLargeText, useIsCompact } from '@/shared/design/layout';
 import { useReadingWindow } from '@/shared/hooks/useClock';
 import { useQueueItems } from '@/shared/hooks/useOfflineQueue';
 import { useFormatters } from '@/shared/i18n/useFormatters';
@@ -51,6 +53,8 @@ export function MeterCard({ meter }: { meter: Meter }): ReactNode {
   const t = useTranslation();
   const navigation = useAppNavigation();
   const { formatDay } = useFormatters();
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { isOpen, current } = useReadingWindow();
   const queueItems = useQueueItems('reading', meter.apartmentId).filter(
     (item) => item.meterId === meter.id,
@@ -74,9 +78,12 @@ export function MeterCard({ meter }: { meter: Meter }): ReactNode {
         <Touchable
           accessibilityHint={t('meters.history')}
           onPress={() => navigation.navigate('MeterHistory', params)}
-          className="min-w-[55%] flex-1 flex-row items-center gap-3"
+          className={clsx(
+            'flex-1 flex-row items-center gap-3',
+            hasLargeText ? 'min-w-full' : 'min-w-[55%]',
+          )}
         >
-          <IconTile {...SERVICE_APPEARANCES[meter.type]} size={44} />
+          {!isCompact && <IconTile {...SERVICE_APPEARANCES[meter.type]} size={44} />}
           <View className="flex-1">
             <Text variant="bodyStrong">{name}</Text>
             {value ? (

@@ -2,6 +2,7 @@ import { countDaysBetween, getMonthOfDate, type ReadingWindowState } from '@pody
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWindowLabel } from '@/features/meters/useWindowLabel';
 import {
   Callout,
   Caption,
@@ -84,6 +85,7 @@ export function ReadingWindowCard({
     (item) => !item.refusal,
   ).length;
   const { isOpen, today, current, next } = windowState;
+  const nextWindowLabel = useWindowLabel(next);
   const remainingDays = countDaysBetween(today, current.endDate);
   const progress = [
     t('meters.progress', { sentCount, meterCount }),
@@ -112,10 +114,7 @@ export function ReadingWindowCard({
         </View>
       ) : (
         <ItemRow
-          title={t('meters.windowDates', {
-            start: formatDate(next.startDate),
-            end: formatDate(next.endDate),
-          })}
+          title={nextWindowLabel}
           subtitle={t('meters.opensIn', { count: countDaysBetween(today, next.startDate) })}
           hasChevron={Boolean(onPress)}
         />

@@ -69,7 +69,7 @@ function CompactProblem(problem: ImportProblem): ReactNode {
   return (
     <View className="gap-1.5">
       <SpacedRow>
-        <Caption>{location}</Caption>
+        {location !== '' && <Caption>{location}</Caption>}
         <ProblemValue {...problem} />
       </SpacedRow>
       <ProblemDescription {...problem} />

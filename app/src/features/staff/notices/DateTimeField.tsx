@@ -28,13 +28,13 @@ export function DateTimeField({ value, onChangeText, label, error }: TextFieldPr
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-3">
         <DateField
-          className="min-w-[160px] flex-[3]"
+          className="min-w-[168px] flex-[3]"
           label={label}
           value={parts.date}
           onChangeText={(date) => changeParts({ date })}
         />
         <TimeField
-          className="min-w-20 flex-[2]"
+          className="min-w-[76px] flex-[2]"
           label={t('common.time')}
           aria-label={`${label}: ${t('common.time')}`}
           value={parts.time}

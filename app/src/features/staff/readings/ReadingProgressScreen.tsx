@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowLabel } from '@/features/meters/useWindowLabel';
 import { useAppNavigation } from '@/navigation/routes';
 import {
   Callout,
@@ -11,22 +12,14 @@ import {
 } from '@/shared/components/ui';
 import { useReadingWindow } from '@/shared/hooks/useClock';
 import { useReadingProgress } from '@/shared/hooks/useMeters';
-import { useCurrentCompany } from '@/shared/hooks/useScope';
-import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function ReadingProgressScreen(): ReactNode {
   const t = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
-  const { timeZone } = useCurrentCompany();
-  const { current } = useReadingWindow();
+  const windowLabel = useWindowLabel(useReadingWindow().current);
   const [search, setSearch] = useState('');
   const query = useReadingProgress(search);
-  const windowText = t('meters.windowDates', {
-    start: formatDate(current.startDate),
-    end: formatDate(current.endDate),
-  });
   return (
     <ListScreen
       title={t('office.progress')}
@@ -45,7 +38,7 @@ export function ReadingProgressScreen(): ReactNode {
         </Card>
       )}
     >
-      <Callout tone="info" icon="calendar" message={`${windowText} (${timeZone})`} />
+      <Callout tone="info" icon="calendar" message={windowLabel} />
     </ListScreen>
   );
 }

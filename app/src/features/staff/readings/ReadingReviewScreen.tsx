@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DialChangeFields } from '@/features/meters/DialChangeFields';
 import { ViolationCallout } from '@/features/meters/MeasurementSummary';
-import { readingFormSchema, useMeasurement } from '@/features/meters/readingForm';
+import {
+  readingFormSchema,
+  toReadingFormValues,
+  useMeasurement,
+} from '@/features/meters/readingForm';
 import { useAppNavigation, type StackScreenProps } from '@/navigation/routes';
 import { PhotoGallery } from '@/shared/components/photos/PhotoGallery';
 import {
@@ -21,7 +25,7 @@ import { useReasonPrompt } from '@/shared/forms/useReasonPrompt';
 import { useZodForm } from '@/shared/forms/useZodForm';
 import { useAcceptReading, useCompanyReading, useRejectReading } from '@/shared/hooks/useMeters';
 import { useFormatters } from '@/shared/i18n/useFormatters';
-import { useTranslation } from '@/shared/i18n/useTranslation';
+import { useLanguage, useTranslation } from '@/shared/i18n/useTranslation';
 import { showToast } from '@/store/overlayStore';
 import { CompanyReadingCard } from './CompanyReadingCard';
 
@@ -45,10 +49,7 @@ function ReviewForm({ reading }: { reading: CompanyReading }): ReactNode {
   const askForReason = useReasonPrompt();
   const acceptReading = useAcceptReading();
   const rejectReading = useRejectReading();
-  const form = useZodForm(readingFormSchema, {
-    value: reading.value,
-    dialChange: reading.dialChange,
-  });
+  const form = useZodForm(readingFormSchema, toReadingFormValues(reading, useLanguage()));
   const measurement = useMeasurement(form, reading.previousValue);
   const isCorrection =
     parseDecimal(useWatch({ control: form.control, name: 'value' })) !== reading.value;

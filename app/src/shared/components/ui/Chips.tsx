@@ -36,7 +36,7 @@ export function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>): ReactNode {
   const { isDesktop } = useLayout();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5 gap-y-2">
       {options.map((option) => {
         const { className, color } = CHIP_STYLES[placement][option === value ? 'selected' : 'idle'];
         return (
@@ -46,7 +46,7 @@ export function ChipGroup<Value extends string | number>({
             aria-checked={option === value}
             className={clsx(
               'min-h-11 max-w-full items-center justify-center rounded-full border',
-              isDesktop ? 'px-4' : 'grow px-2.5',
+              isDesktop ? 'px-4' : 'min-w-11 grow px-2',
               className,
             )}
             onPress={() => {

@@ -42,21 +42,39 @@ export function HeaderButton(props: {
   return <IconButton {...props} color="onHeader" className="bg-headerControl" />;
 }
 
+interface HeaderPillProps extends TouchableProps {
+  icon?: IconName;
+  /** Precedes `label`, and is truncated so that `label` stays whole. */
+  prefix?: string;
+  label: string;
+  trailingIcon?: IconName;
+}
+
 export function HeaderPill({
   icon,
+  prefix,
   label,
   trailingIcon,
   ...props
-}: { icon?: IconName; label: string; trailingIcon?: IconName } & TouchableProps): ReactNode {
+}: HeaderPillProps): ReactNode {
+  const textProps = {
+    variant: 'bodyStrong',
+    color: 'onHeader',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.4,
+  } as const;
   return (
     <Touchable
       {...props}
       className="min-h-11 shrink flex-row items-center gap-2 rounded-full border border-headerOutline bg-headerControl px-3.5"
     >
       {icon && <Icon name={icon} size={17} color="onHeader" />}
-      <Text variant="bodyStrong" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      <View className="shrink flex-row">
+        {prefix && <Text {...textProps}>{prefix}</Text>}
+        <View>
+          <Text {...textProps}>{label}</Text>
+        </View>
+      </View>
       {trailingIcon && <Icon name={trailingIcon} size={16} color="onHeader" />}
     </Touchable>
   );

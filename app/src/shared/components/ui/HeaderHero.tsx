@@ -1,15 +1,14 @@
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLayout } from '@/shared/design/layout';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompact, useLayout } from '@/shared/design/layout';
 import { usePalette } from '@/shared/design/theme';
 import { HouseIllustration } from './Brand';
 import { Gradient } from './Gradient';
 import { useContentWidthClass } from './HeaderBar';
 
 const OVERLAP_HEIGHT = 44;
-const MIN_ILLUSTRATED_WIDTH = 360;
 
 export interface HeaderHeroProps {
   /** Continues the header below its bar, and scrolls with the content. */
@@ -29,12 +28,12 @@ export function HeaderHero({
   const palette = usePalette();
   const { isDesktop } = useLayout();
   const widthClass = useContentWidthClass(isWide);
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
 
   if (isDesktop) return hero && <View className={clsx('gap-3 pb-3', widthClass)}>{hero}</View>;
   if (!hero && !hasOverlap) return <View className="h-3" />;
 
-  const isIllustrated = hasIllustration && width / fontScale >= MIN_ILLUSTRATED_WIDTH;
+  const isIllustrated = hasIllustration && !isCompact;
   return (
     <View
       className="overflow-hidden rounded-b-header bg-headerMiddle"

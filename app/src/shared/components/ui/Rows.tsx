@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '@/shared/design/layout';
+import { useHasLargeText, useIsCompact } from '@/shared/design/layout';
 import type { ColorName } from '@/shared/design/tokens';
 import type { PressHandler } from '@/shared/hooks/useAsyncPress';
 import { Icon, IconTile, type Appearance } from './Icon';
@@ -45,10 +45,11 @@ export function ItemRow({
   hasChevron = Boolean(onPress && !children),
 }: ItemRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const isIconHidden = useIsCompact() && Boolean(children);
   const className = 'min-h-11 flex-row items-center gap-3';
   const content = (
     <>
-      {appearance ? <IconTile {...appearance} /> : leading}
+      {appearance && !isIconHidden ? <IconTile {...appearance} /> : leading}
       <View className="flex-1">
         <Text variant="bodyStrong" color={titleColor}>
           {title}

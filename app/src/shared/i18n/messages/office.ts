@@ -91,7 +91,7 @@ export const officeMessages = {
   phone: ['Телефон диспетчерской', 'Office phone'],
   emergencyPhone: ['Аварийный телефон', 'Emergency phone'],
   schedule: ['Сроки', 'Dates'],
-  windowStartDay: ['Показания с числа', 'Readings from day'],
+  windowStartDay: ['Приём с числа', 'Readings from day'],
   windowEndDay: ['По число', 'To day'],
   dueDay: ['Оплата до числа', 'Bills are due on day'],
   scheduleHint: [

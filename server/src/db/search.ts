@@ -13,9 +13,17 @@ const SHORT_NUMBER_PATTERN = /^\d{1,3}$/;
 
 /** Matches rows whose `searchVector` has every word of `query`, in any order. */
 export function matchSearchQuery(searchVector: SQLWrapper, query = ''): SQL | undefined {
-  const terms = normalizeSearchText(query)
+  const words = normalizeSearchText(query)
     .split(' ')
-    .filter((word) => word !== '' && !IGNORED_WORDS.has(word))
-    .map((word) => (SHORT_NUMBER_PATTERN.test(word) ? `'${word}'` : `'${word}':*`));
-  return terms.length > 0 ? sql`${searchVector} @@ ${terms.join(' & ')}::tsquery` : undefined;
+    .filter((word) => word !== '' && !IGNORED_WORDS.has(word));
+  const matchTerms = (terms: string[]): SQL | undefined =>
+    terms.length > 0 ? sql`${searchVector} @@ ${terms.join(' & ')}::tsquery` : undefined;
+
+  const exactMatch = matchTerms(words.filter((word) => SHORT_NUMBER_PATTERN.test(word)));
+  const prefixMatch = matchTerms(
+    words.filter((word) => !SHORT_NUMBER_PATTERN.test(word)).map((word) => `'${word}':*`),
+  );
+  if (!exactMatch || !prefixMatch) return exactMatch ?? prefixMatch;
+  // An index scan reads every row that has a prefix. `is true` leaves the scan to the exact terms.
+  return sql`${exactMatch} and (${prefixMatch}) is true`;
 }

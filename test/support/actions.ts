@@ -20,11 +20,12 @@ export function getSupplierPayload(id: string) {
 
 /** Resolves to the first truthy result of `getResult`. */
 export async function waitUntil(getResult, timeoutMs = 30_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
+  const startTime = Date.now();
+  for (let elapsedMs = 0; elapsedMs < timeoutMs; elapsedMs = Date.now() - startTime) {
     const result = await getResult();
     if (result) return result;
-    await sleep(25);
+    // Backing off keeps the polling from slowing a long operation.
+    await sleep(25 + elapsedMs / 50);
   }
   throw new Error(`Condition not met within timeoutMs=${timeoutMs}: ${getResult}`);
 }

@@ -21,6 +21,21 @@ export type LedgerStart = Month | 'newest';
 
 type PeriodEntry = LedgerEntry & { id: string };
 
+/** Returns total − paid of the newest period, for each apartment where that precedes `month`. */
+export async function loadCarriedDebts(
+  tx: Transaction,
+  apartmentIds: string[],
+  month: Month,
+): Promise<Map<string, number>> {
+  const { rows } = await tx.execute<{ id: string; debt: string }>(sql`
+    select listed.id, newest.debt
+    from unnest(${sql.param(apartmentIds)}::uuid[]) as listed(id), lateral (
+      select period, total - paid as debt from ${chargePeriods}
+      where apartment_id = listed.id order by period desc limit 1) as newest
+    where newest.period < ${month}`);
+  return new Map(rows.map(({ id, debt }) => [id, Number(debt)]));
+}
+
 /** Credits payments that have no period (new, moved, or of a withdrawn bill) to the newest one. */
 async function allocatePayments(tx: Transaction, apartmentIds: string[]): Promise<void> {
   const newestPeriodId = sql`(

@@ -1,9 +1,9 @@
-import { sumAmounts, type ChargeLineInput, type Month } from '@podyezd/domain';
+import { deriveLedger, sumAmounts, type ChargeLineInput, type Month } from '@podyezd/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { bindColumn, equalsAny } from '../../db/columns';
 import type { Database, Transaction } from '../../db/database';
 import { publishAlert } from '../alerts/publishAlert';
-import { recalculateLedgers } from './ledger';
+import { loadCarriedDebts, recalculateLedgers } from './ledger';
 import { lockLedgers } from './ledgerLocks';
 import { chargeLines, chargePeriods } from './tables';
 
@@ -59,9 +59,14 @@ function isSameBill(left: StoredBill, right: StoredBill): boolean {
 async function upsertBills(
   tx: Transaction,
   bills: StoredBill[],
+  carriedDebts: Map<string, number>,
   { month, importId, now }: Publication,
 ): Promise<void> {
-  const rows = bills.map((bill) => ({ ...bill, charged: sumAmounts(bill.lines) }));
+  const rows = bills.flatMap(({ apartmentId, lines, penalties }) =>
+    deriveLedger(carriedDebts.get(apartmentId) ?? 0, [
+      { apartmentId, charged: sumAmounts(lines), penalties, paid: 0 },
+    ]),
+  );
   const linesJson = JSON.stringify(bills.map((bill) => bill.lines));
   await tx.execute(sql`
     with bill as (
@@ -69,11 +74,17 @@ async function upsertBills(
         unnest(${bindColumn(rows, 'apartmentId')}::uuid[]),
         unnest(${bindColumn(rows, 'charged')}::bigint[]),
         unnest(${bindColumn(rows, 'penalties')}::bigint[]),
+        unnest(${bindColumn(rows, 'carriedDebt')}::bigint[]),
+        unnest(${bindColumn(rows, 'total')}::bigint[]),
+        unnest(${bindColumn(rows, 'status')}::text[]),
         json_array_elements(${linesJson})
-      ) as bill(apartment_id, charged, penalties, lines)
+      ) as bill(apartment_id, charged, penalties, carried_debt, total, status, lines)
     ), saved as (
-      insert into ${chargePeriods} (apartment_id, period, charged, penalties, import_id, published_at)
-      select apartment_id, ${month}, charged, penalties, ${importId}::uuid, ${now}::timestamptz from bill
+      insert into ${chargePeriods}
+        (apartment_id, period, charged, penalties, carried_debt, total, status, import_id, published_at)
+      select apartment_id, ${month}, charged, penalties, carried_debt, total, status,
+        ${importId}::uuid, ${now}::timestamptz
+      from bill
       on conflict (apartment_id, period) do update
         set charged = excluded.charged, penalties = excluded.penalties, revised_at = excluded.published_at
       returning id, apartment_id
@@ -92,7 +103,10 @@ export async function publishBills(
   const { month } = publication;
   const apartmentIds = drafts.map((draft) => draft.apartmentId);
   await lockLedgers(tx, apartmentIds);
-  const storedBills = await loadStoredBills(tx, apartmentIds, month);
+  // A bill that follows the apartment's newest one changes no other period, and is written once.
+  const carriedDebts = await loadCarriedDebts(tx, apartmentIds, month);
+  const needsRecalculation = (apartmentId: string): boolean => !carriedDebts.has(apartmentId);
+  const storedBills = await loadStoredBills(tx, apartmentIds.filter(needsRecalculation), month);
   publication.checkRevisions?.(storedBills);
 
   const changedBills = drafts.flatMap((draft) => {
@@ -103,8 +117,8 @@ export async function publishBills(
   if (changedBills.length === 0) return 0;
 
   const changedIds = changedBills.map((bill) => bill.apartmentId);
-  await upsertBills(tx, changedBills, publication);
-  await recalculateLedgers(tx, changedIds, month);
+  await upsertBills(tx, changedBills, carriedDebts, publication);
+  await recalculateLedgers(tx, changedIds.filter(needsRecalculation), month);
 
   for (const change of ['published', 'revised'] as const) {
     const ids = changedIds.filter((id) => storedBills.has(id) === (change === 'revised'));

@@ -25,7 +25,7 @@ export const chargePeriods = pgTable(
     period: text().notNull(),
     charged: bigint(SAFE_INTEGER).notNull(),
     penalties: bigint(SAFE_INTEGER).notNull(),
-    // These four columns are written only by `recalculateLedgers`.
+    // These four columns hold the result of `deriveLedger`.
     carriedDebt: bigint(SAFE_INTEGER).notNull().default(0),
     total: bigint(SAFE_INTEGER).notNull().default(0),
     paid: bigint(SAFE_INTEGER).notNull().default(0),

@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/shared/components/ui';
 import { useLayout } from '@/shared/design/layout';
+import { useHasLargeText } from '@/shared/design/layout';
 import { usePalette } from '@/shared/design/theme';
 import { TONES, type Tone } from '@/shared/design/tokens';
 import type { MessageKey } from '@/shared/i18n/translate';
@@ -39,11 +40,15 @@ function CountTile({
 }): ReactNode {
   const t = useTranslation();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const { formatDecimal } = useFormatters();
   const { foreground, background } = TONES[count > 0 ? tone : 'neutral'];
   return (
     <View
-      className="min-w-[120px] flex-1 rounded-field px-3 py-2"
+      className={clsx(
+        'flex-1 rounded-field px-3 py-2',
+        hasLargeText ? 'min-w-full' : 'min-w-[120px]',
+      )}
       style={{ backgroundColor: palette[background] }}
     >
       <Text variant="title" color={foreground}>
@@ -92,7 +97,7 @@ function TotalsCard({ preview, className }: Omit<SummaryProps, 'fileName'>): Rea
     <Card className={className}>
       {amount !== null && (
         <SpacedRow>
-          <View>
+          <View className="shrink">
             <Text variant="smallStrong" color="textSecondary">
               {t('imports.total')}
             </Text>

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateField, FieldError, TimeField, type TextFieldProps } from '@/shared/components/ui';
+import { useHasLargeText } from '@/shared/design/layout';
 import { useCompanyZone } from '@/shared/hooks/useClock';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useTranslation } from '@/shared/i18n/useTranslation';
@@ -10,6 +11,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 /** `value` is an ISO timestamp once both parts are valid, and the typed text until then. */
 export function DateTimeField({ value, onChangeText, label, error }: TextFieldProps): ReactNode {
   const t = useTranslation();
+  const hasLargeText = useHasLargeText();
   const zone = useCompanyZone();
   const { formatDatePattern, formatTime } = useFormatters();
   const [parts, setParts] = useState({
@@ -28,7 +30,7 @@ export function DateTimeField({ value, onChangeText, label, error }: TextFieldPr
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-3">
         <DateField
-          className="min-w-[168px] flex-[3]"
+          className={hasLargeText ? 'w-full' : 'min-w-[168px] flex-[3]'}
           label={label}
           value={parts.date}
           onChangeText={(date) => changeParts({ date })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/shared/design/layout';
 import { usePalette } from '@/shared/design/theme';
 import type { ColorName } from '@/shared/design/tokens';
 import { Gradient } from './Gradient';
@@ -35,6 +36,7 @@ interface SplitBarPart {
 
 export function SplitBar({ parts }: { parts: SplitBarPart[] }): ReactNode {
   const palette = usePalette();
+  const isGrid = !useHasLargeText() && parts.length > MAX_LEGEND_COLUMNS;
   return (
     <View className="gap-2.5">
       <View className="h-2.5 flex-row gap-1">
@@ -48,10 +50,7 @@ export function SplitBar({ parts }: { parts: SplitBarPart[] }): ReactNode {
       </View>
       <SpacedRow>
         {parts.map(({ label, valueText, color }) => (
-          <View
-            key={label}
-            className={parts.length > MAX_LEGEND_COLUMNS ? 'w-[47%]' : 'max-w-full'}
-          >
+          <View key={label} className={isGrid ? 'w-[47%]' : 'max-w-full'}>
             <View className="flex-row items-center gap-1.5">
               <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[color] }} />
               <Text variant="tiny" color="textSecondary">

@@ -52,7 +52,7 @@ export function Button({
       aria-busy={isBusy}
       aria-label={props.accessibilityLabel ?? label}
       className={clsx(
-        'flex-row items-center justify-center gap-2 overflow-hidden py-2',
+        'max-w-full flex-row items-center justify-center gap-2 overflow-hidden py-2',
         size === 'large' ? 'min-h-[52px] rounded-button' : 'min-h-11 rounded-field',
         variant === 'text' ? 'min-w-11 px-1' : 'px-4',
         className,

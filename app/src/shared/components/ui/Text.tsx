@@ -45,7 +45,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
-      className={clsx('shrink', VARIANT_CLASSES[variant], className)}
+      className={clsx('min-w-0 shrink', VARIANT_CLASSES[variant], className)}
       style={[{ color: palette[color] }, style]}
     />
   );

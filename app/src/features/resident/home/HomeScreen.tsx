@@ -49,7 +49,7 @@ function BalanceHero({ home }: { home: Home | undefined }): ReactNode {
     <View className="items-start gap-1 pt-1">
       <Text color="onHeader">{t('home.amountDue', { month: formatMonthName(bill.period) })}</Text>
       <Money amount={amountDue} color="onHeader" />
-      <View className="mt-2 max-w-full flex-row items-center gap-1.5 rounded-card bg-headerControl px-3 py-1.5">
+      <View className="mt-2 max-w-full flex-row items-center gap-1.5 rounded-card border border-headerOutline bg-headerMiddle px-3 py-1.5">
         <Icon
           name={amountDue > 0 ? 'time-outline' : 'checkmark-circle'}
           size={16}

@@ -13,8 +13,7 @@ import {
   Tag,
   Text,
 } from '@/shared/components/ui';
-import { useLayout } from '@/shared/design/layout';
-import { useHasLargeText } from '@/shared/design/layout';
+import { useLayout, useHasLargeText } from '@/shared/design/layout';
 import { usePalette } from '@/shared/design/theme';
 import { TONES, type Tone } from '@/shared/design/tokens';
 import type { MessageKey } from '@/shared/i18n/translate';

@@ -18,16 +18,19 @@ export interface Keyset {
   cursor: SQL<string>;
 }
 
-interface PageableQuery<Row> {
+interface PageableQuery<LimitedQuery> {
   where(condition: SQL | undefined): {
-    orderBy(...order: SQL[]): { limit(count: number): PromiseLike<Row[]> };
+    orderBy(...order: SQL[]): { limit(count: number): LimitedQuery };
   };
 }
 
-interface PageOptions<Row, Item> {
+interface PageBounds {
   keyset: Keyset;
   where: SQL | undefined;
   cursor: string | undefined;
+}
+
+interface PageOptions<Row, Item> extends PageBounds {
   toItem(row: Row): Item;
 }
 
@@ -61,15 +64,23 @@ function matchRowsAfter({ direction, columns }: Keyset, cursor: string): SQL {
   return sql`(${sql.join(columns, sql`, `)}) ${operator} (${sql.join(values, sql`, `)})`;
 }
 
-/** Runs `query` with keyset pagination, so a page costs the same at any depth. */
-export async function selectPage<Row extends { cursor: string }, Item>(
-  query: PageableQuery<Row>,
-  { keyset, where, cursor, toItem }: PageOptions<Omit<Row, 'cursor'>, Item>,
-): Promise<Page<Item>> {
-  const rows = await query
+/** Limits `query` to one page, plus one row that shows whether a next page exists. */
+export function limitToPage<LimitedQuery>(
+  query: PageableQuery<LimitedQuery>,
+  { keyset, where, cursor }: PageBounds,
+): LimitedQuery {
+  return query
     .where(and(where, cursor ? matchRowsAfter(keyset, cursor) : undefined))
     .orderBy(...keyset.columns.map(keyset.direction === 'asc' ? asc : desc))
     .limit(DEFAULT_PAGE_SIZE + 1);
+}
+
+/** Runs `query` with keyset pagination, so a page costs the same at any depth. */
+export async function selectPage<Row extends { cursor: string }, Item>(
+  query: PageableQuery<PromiseLike<Row[]>>,
+  { toItem, ...bounds }: PageOptions<Omit<Row, 'cursor'>, Item>,
+): Promise<Page<Item>> {
+  const rows = await limitToPage(query, bounds);
   const lastRow = rows.length > DEFAULT_PAGE_SIZE ? rows[DEFAULT_PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, DEFAULT_PAGE_SIZE).map(({ cursor, ...row }) => toItem(row)),

@@ -9,7 +9,7 @@ import { and, eq, getTableColumns, gte, inArray, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database';
 import { requireRow } from '../../db/errors';
-import { defineKeyset, selectPage, type Keyset } from '../../db/pagination';
+import { defineKeyset, limitToPage, selectPage, type Keyset } from '../../db/pagination';
 import { matchSearchQuery } from '../../db/search';
 import type { ApartmentAccess } from '../access/apartmentAccess';
 import type { TeamCaller } from '../access/caller';
@@ -30,6 +30,17 @@ function selectRequests(
   { filter, query, cursor }: RequestQuery,
   keyset: Keyset,
 ): Promise<Page<ServiceRequest>> {
+  const where = and(
+    scope,
+    inArray(requests.status, REQUEST_FILTER_STATUSES[filter]),
+    matchSearchQuery(searchVector, query),
+  );
+  // A search is limited before the joins; their estimated cost makes the planner skip the GIN index.
+  const pageIds = limitToPage(db.select({ id: requests.id }).from(requests), {
+    keyset,
+    cursor,
+    where,
+  });
   const selection = db
     .select({
       ...requestColumns,
@@ -46,11 +57,7 @@ function selectRequests(
   return selectPage(selection, {
     keyset,
     cursor,
-    where: and(
-      scope,
-      inArray(requests.status, REQUEST_FILTER_STATUSES[filter]),
-      matchSearchQuery(searchVector, query),
-    ),
+    where: query ? inArray(requests.id, pageIds) : where,
     toItem: (row) => ({
       ...row,
       contactPhone: ACTIVE_REQUEST_STATUSES.includes(row.status) ? row.contactPhone : null,

@@ -100,6 +100,14 @@ test('staff find a request by number, description or address', async () => {
   }
 });
 
+test('search results are paged with the newest first', async () => {
+  const expectedIds = [];
+  for (let index = 0; index < 32; index++)
+    expectedIds.unshift((await createRequest(household, { description: 'Не горит лампа' })).id);
+  const results = await admin.listAll(`/company/requests?query=${encodeURIComponent('лампа')}`);
+  expect(results.map(({ id }) => id)).toEqual(expectedIds);
+});
+
 test('active requests are paged with the longest waiting first', async () => {
   const expectedIds = [request.id];
   for (let index = 0; index < 31; index++) expectedIds.push((await createRequest(household)).id);

@@ -48,7 +48,7 @@ CREATE TABLE "charge_lines" (
 );
 --> statement-breakpoint
 CREATE TABLE "charge_periods" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"apartment_id" uuid NOT NULL,
 	"period" text NOT NULL,
 	"charged" bigint NOT NULL,
@@ -157,7 +157,7 @@ CREATE TABLE "apartment_links" (
 );
 --> statement-breakpoint
 CREATE TABLE "meters" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"apartment_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"serial" text NOT NULL,
@@ -166,7 +166,7 @@ CREATE TABLE "meters" (
 );
 --> statement-breakpoint
 CREATE TABLE "readings" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "readings_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"meter_id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -219,7 +219,7 @@ CREATE TABLE "payment_events" (
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1),
 	"kind" text NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -252,7 +252,7 @@ CREATE TABLE "payments" (
 );
 --> statement-breakpoint
 CREATE TABLE "apartments" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"company_id" uuid NOT NULL,
 	"building_id" uuid NOT NULL,
 	"number" text NOT NULL,
@@ -265,7 +265,7 @@ CREATE TABLE "apartments" (
 );
 --> statement-breakpoint
 CREATE TABLE "buildings" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT (lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || right(gen_random_uuid()::text, 21))::uuid NOT NULL,
 	"company_id" uuid NOT NULL,
 	"address_text" text NOT NULL,
 	"search_text" text NOT NULL,

@@ -11,14 +11,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { SAFE_INTEGER, TIMESTAMP } from '../../db/columns';
+import { SAFE_INTEGER, TIME_ORDERED_UUID, TIMESTAMP } from '../../db/columns';
 import { fileImports } from '../imports/tables';
 import { apartments } from '../register/tables';
 
 export const chargePeriods = pgTable(
   'charge_periods',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     apartmentId: uuid()
       .notNull()
       .references(() => apartments.id),

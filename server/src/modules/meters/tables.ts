@@ -14,7 +14,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { SAFE_INTEGER, TIMESTAMP } from '../../db/columns';
+import { SAFE_INTEGER, TIME_ORDERED_UUID, TIMESTAMP } from '../../db/columns';
 import { users } from '../accounts/tables';
 import { apartments } from '../register/tables';
 
@@ -22,7 +22,7 @@ import { apartments } from '../register/tables';
 export const meters = pgTable(
   'meters',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     apartmentId: uuid()
       .notNull()
       .references(() => apartments.id),
@@ -41,7 +41,7 @@ export type MeterRow = typeof meters.$inferSelect;
 export const readings = pgTable(
   'readings',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     /** Orders a meter's readings: they are inserted under a lock on the meter. */
     sequence: bigint(SAFE_INTEGER).notNull().generatedAlwaysAsIdentity(),
     meterId: uuid()

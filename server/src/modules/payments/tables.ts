@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { SAFE_INTEGER, TIMESTAMP } from '../../db/columns';
+import { SAFE_INTEGER, TIME_ORDERED_UUID, TIMESTAMP } from '../../db/columns';
 import type { Payee } from '../../gateways/cardProvider';
 import { users } from '../accounts/tables';
 import { chargePeriods } from '../bills/tables';
@@ -21,7 +21,7 @@ import { apartments } from '../register/tables';
 export const payments = pgTable(
   'payments',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     number: bigint(SAFE_INTEGER).notNull().generatedAlwaysAsIdentity({ startWith: 100001 }),
     kind: text({ enum: PAYMENT_KINDS }).notNull(),
     /** For a supplier payment, the company whose administrators resolve its problems. */

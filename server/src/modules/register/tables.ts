@@ -1,11 +1,17 @@
 import { bigint, index, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
-import { SAFE_INTEGER, SEARCH_VECTOR, TIMESTAMP, tsvector } from '../../db/columns';
+import {
+  SAFE_INTEGER,
+  SEARCH_VECTOR,
+  TIME_ORDERED_UUID,
+  TIMESTAMP,
+  tsvector,
+} from '../../db/columns';
 import { companies } from '../companies/tables';
 
 export const buildings = pgTable(
   'buildings',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
@@ -23,7 +29,7 @@ export const buildings = pgTable(
 export const apartments = pgTable(
   'apartments',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey().default(TIME_ORDERED_UUID),
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
